@@ -1,0 +1,4 @@
+export { fontFiles } from './fonts';
+export { paperThemes, useNavigationTheme } from './libraryThemes';
+export { makeStyles, ThemeContext, themes, useTheme, type Theme } from './theme';
+export { categoryColours, radius, size, space, type ColourName, type PersonColour } from './tokens';
