@@ -1,0 +1,24 @@
+// Ids that every device and the server arrive at alone, so offline work meets the same rows.
+import { v5 } from 'uuid';
+import type { Day, Item } from './model';
+
+/** Stored ids depend on this value and on the parts passed below. Neither may change. */
+const NAMESPACE = '3d5c1f0e-7a42-4b9c-9e16-8f2b6a0d47c1';
+
+export function derivedId(...parts: (string | number)[]): string {
+  return v5(JSON.stringify(parts), NAMESPACE);
+}
+
+/** What all parts of a series have in common. For a one-off it is the item's own id. */
+export function seriesKey(item: Pick<Item, 'id' | 'seriesId'>): string {
+  return item.seriesId ?? item.id;
+}
+
+export function occurrenceId(item: Pick<Item, 'id' | 'seriesId'>, day: Day | null): string {
+  return day ? derivedId('repeat', seriesKey(item), day) : derivedId('once', item.id);
+}
+
+/** The id of a checklist entry (by its `entryKey`), note or photo once carried to another item. */
+export function carriedId(itemId: string, sourceKey: string): string {
+  return derivedId('carried', itemId, sourceKey);
+}

@@ -1,0 +1,41 @@
+import { LIMITS } from '../limits';
+import type { Attachment } from '../model';
+import { byId, managedItem, requireManager, workableItem } from './guards';
+import { workableNote } from './notes';
+import { forbidden, invalid, rule, type Transaction } from './transaction';
+
+export type NewPhoto = Omit<Attachment, 'householdId' | 'uploadedBy' | 'createdAt'>;
+
+/** Managers add photos to an item, and authors to their note. Gives the item that takes it. */
+export function photoHolder(tx: Transaction, place: Pick<NewPhoto, 'itemId' | 'noteId'>): string {
+  if (!place.noteId) return managedItem(tx, place.itemId).id;
+  const { note } = workableNote(tx, place.noteId);
+  if (note.authorId !== tx.actor.userId)
+    throw forbidden('Only its author can add photos to a note.');
+  return note.itemId;
+}
+
+/** For the upload route. A repeated upload gives the row of the first. */
+export function addPhoto(tx: Transaction, photo: NewPhoto): Attachment {
+  const existing = tx.get('attachments', photo.id);
+  const itemId = photoHolder(tx, existing ?? photo);
+  if (existing) return existing;
+  const held = tx.find('attachments', 'itemId', itemId);
+  if (held.filter(({ noteId }) => noteId === photo.noteId).length >= LIMITS.photos) {
+    throw invalid(`Up to ${LIMITS.photos} photos can be added.`);
+  }
+  const { householdId, userId } = tx.actor;
+  const row = { ...photo, householdId, itemId, uploadedBy: userId, createdAt: tx.at };
+  return tx.put('attachments', row);
+}
+
+export const attachmentRules = {
+  delete: rule(byId, (tx, { id }) => {
+    const photo = tx.need('attachments', id);
+    workableItem(tx, photo.itemId);
+    if (!photo.noteId || photo.uploadedBy !== tx.actor.userId) requireManager(tx);
+    tx.remove('attachments', id);
+    const note = photo.noteId && tx.get('notes', photo.noteId);
+    if (note) tx.derive('notes', { ...note, photoCount: Math.max(0, note.photoCount - 1) });
+  }),
+};

@@ -1,0 +1,61 @@
+// Copies an item's context to an item that takes over some of its days.
+import { carriedId, derivedId, occurrenceId } from '../ids';
+import type { Attachment, Item, Note, Occurrence } from '../model';
+import { withCopies } from './briefingCopies';
+import type { Transaction } from './transaction';
+
+function carryPhoto(tx: Transaction, photo: Attachment, to: Item, noteId: string | null): void {
+  tx.derive('attachments', {
+    ...photo,
+    id: carriedId(to.id, photo.storagePath),
+    itemId: to.id,
+    noteId,
+  });
+}
+
+export function carryNote(tx: Transaction, note: Note, to: Item): void {
+  const copyOf = note.copyOf ?? note.id;
+  const id = carriedId(to.id, copyOf);
+  tx.derive('notes', { ...note, id, itemId: to.id, copyOf });
+  for (const photo of tx.find('attachments', 'noteId', note.id)) carryPhoto(tx, photo, to, id);
+}
+
+export function muteId(itemId: string, userId: string): string {
+  return derivedId('mute', itemId, userId);
+}
+
+/** Call it once the new item has its occurrences. */
+export function carryContext(tx: Transaction, from: Item, to: Item): void {
+  const itemId = to.id;
+  for (const entry of tx.find('checklistEntries', 'itemId', from.id)) {
+    const id = carriedId(itemId, entry.entryKey);
+    tx.derive('checklistEntries', { ...entry, id, itemId, done: false });
+  }
+  for (const photo of tx.find('attachments', 'itemId', from.id)) {
+    if (!photo.noteId) carryPhoto(tx, photo, to, null);
+  }
+  for (const note of tx.find('notes', 'itemId', from.id)) {
+    if (note.pinnedAt && !note.deletedAt) carryNote(tx, note, to);
+  }
+  for (const mute of tx.find('mutes', 'itemId', from.id)) {
+    tx.derive('mutes', { ...mute, id: muteId(itemId, mute.userId), itemId });
+  }
+  const info = tx.get('caregiverInfo', from.id);
+  if (info) tx.derive('caregiverInfo', withCopies(tx, to, { ...info, id: itemId, itemId }));
+}
+
+export function checklistTickId(occurrence: string, entryKey: string): string {
+  return derivedId('tick', occurrence, entryKey);
+}
+
+/** Someone who takes a date over midway sees what was done already, medicine above all. */
+export function carryTicks(tx: Transaction, from: Occurrence, to: Item): void {
+  const place = { itemId: to.id, occurrenceId: occurrenceId(to, null) };
+  for (const tick of tx.find('stepTicks', 'occurrenceId', from.id)) {
+    tx.derive('stepTicks', { ...tick, ...place, id: carriedId(to.id, tick.id) });
+  }
+  for (const tick of tx.find('checklistTicks', 'occurrenceId', from.id)) {
+    const id = checklistTickId(place.occurrenceId, tick.entryKey);
+    tx.derive('checklistTicks', { ...tick, ...place, id });
+  }
+}

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import * as field from '../fields';
+import { LIMITS } from '../limits';
+import type { ChecklistEntry } from '../model';
+import { checklistTickId } from './carry';
+import { byId, managedItem, visibleItem, workableItem } from './guards';
+import { Merge } from './merge';
+import { locateOccurrence, markStarted, onOccurrence } from './occurrences';
+import { invalid, rule, type Transaction } from './transaction';
+
+export const checklistText = field.label(LIMITS.checklistText, 'Write what needs doing.');
+
+const entryFields = onOccurrence.extend({
+  id: field.id,
+  text: checklistText.optional(),
+  position: z.int32().optional(),
+  done: z.boolean().optional(),
+});
+
+function tick(
+  tx: Transaction,
+  entry: ChecklistEntry,
+  done: boolean,
+  ref: z.output<typeof onOccurrence>,
+): void {
+  const occurrence = locateOccurrence(tx, visibleItem(tx, entry.itemId), ref);
+  const item = workableItem(tx, occurrence.itemId);
+  const id = checklistTickId(occurrence.id, entry.entryKey);
+  const last = tx.get('checklistTicks', id);
+  if (last && last.tickedAt > tx.at) {
+    tx.superseded = true;
+    return;
+  }
+  tx.put('checklistTicks', {
+    id,
+    householdId: tx.householdId,
+    itemId: item.id,
+    occurrenceId: occurrence.id,
+    entryKey: entry.entryKey,
+    done,
+    userId: tx.actor.userId,
+    tickedAt: tx.at,
+  });
+  markStarted(tx, occurrence);
+  if (!occurrence.day) tx.derive('checklistEntries', { ...entry, done });
+}
+
+export const checklistRules = {
+  insert: rule(
+    entryFields.extend({ itemId: field.id, text: checklistText }),
+    (tx, { id, itemId, text, position, done, ...ref }) => {
+      const existing = tx.get('checklistEntries', id);
+      const { length } = tx.find('checklistEntries', 'itemId', itemId);
+      managedItem(tx, existing?.itemId ?? itemId);
+      if (existing) return;
+      if (length >= LIMITS.checklist) {
+        throw invalid(`A checklist holds up to ${LIMITS.checklist} entries.`);
+      }
+      const entry = tx.put('checklistEntries', {
+        id,
+        householdId: tx.householdId,
+        itemId,
+        text,
+        done: false,
+        position: position ?? length,
+        entryKey: id,
+        edits: {},
+      });
+      if (done) tick(tx, entry, done, ref);
+    },
+  ),
+
+  /** Managers change the words and the order. `done` ticks the entry on one occurrence. */
+  update: rule(entryFields, (tx, { id, text, position, done, ...ref }) => {
+    let entry = tx.need('checklistEntries', id);
+    visibleItem(tx, entry.itemId);
+    if (text !== undefined || position !== undefined) {
+      managedItem(tx, entry.itemId);
+      entry = tx.put('checklistEntries', new Merge(tx, entry).fields({ text, position }).row);
+    }
+    if (done !== undefined) tick(tx, entry, done, ref);
+  }),
+
+  delete: rule(byId, (tx, { id }) => {
+    managedItem(tx, tx.need('checklistEntries', id).itemId);
+    tx.remove('checklistEntries', id);
+  }),
+};

@@ -1,0 +1,198 @@
+import { z } from 'zod';
+import { canSee, canWorkOn } from '../access';
+import * as field from '../fields';
+import { occurrenceId, seriesKey } from '../ids';
+import { LIMITS } from '../limits';
+import { LOG_KINDS, type Item, type Note } from '../model';
+import { partHolding, partsOf } from '../schedule';
+import { carryNote } from './carry';
+import { byId, requireManager, workableItem } from './guards';
+import { Merge } from './merge';
+import { onOccurrence } from './occurrences';
+import { forbidden, invalid, Refusal, rule, type Transaction } from './transaction';
+
+export const noteBody = field.text(LIMITS.note);
+
+const mentionIds = field.idList(LIMITS.members).optional();
+
+export function workableNote(tx: Transaction, id: string): { note: Note; item: Item } {
+  const note = tx.need('notes', id);
+  const item = workableItem(tx, note.itemId);
+  if (note.deletedAt) throw new Refusal(404, 'not_found', 'This note was removed');
+  return { note, item };
+}
+
+/** The same note on other items: its original, and every copy that a pin carried along. */
+function twinsOf(tx: Transaction, note: Note): Note[] {
+  const originId = note.copyOf ?? note.id;
+  const origin = tx.get('notes', originId);
+  const all = [...(origin ? [origin] : []), ...tx.find('notes', 'copyOf', originId)];
+  return all.filter(({ id }) => id !== note.id);
+}
+
+function changeEverywhere(tx: Transaction, note: Note, change: Partial<Note>): Note {
+  for (const twin of twinsOf(tx, note)) tx.derive('notes', { ...twin, ...change });
+  return tx.put('notes', { ...note, ...change });
+}
+
+function requireContent(note: Note): void {
+  if (!note.body.trim() && note.photoCount === 0 && !note.logKind) {
+    throw invalid('Write something first.');
+  }
+}
+
+/** Keeps the mentions of people who can see the item, and alerts those who are new. */
+function mention(tx: Transaction, item: Item, note: Note, userIds: string[]): string[] {
+  const readers = userIds.filter((userId) => {
+    const member = tx.member(userId);
+    return member && canSee(member, item);
+  });
+  for (const userId of readers) {
+    if (userId === note.authorId || note.mentionIds.includes(userId)) continue;
+    tx.alerts.push({ kind: 'mention', itemId: item.id, noteId: note.id, userId });
+  }
+  return readers;
+}
+
+function edit(tx: Transaction, item: Item, note: Note, body: string, mentions: string[]): Note {
+  if (note.authorId !== tx.actor.userId) throw forbidden('Only its author can edit a note.');
+  requireContent({ ...note, body });
+  const merge = new Merge(tx, note);
+  if (!merge.claim('body')) return note;
+  return changeEverywhere(tx, note, {
+    body,
+    mentionIds: mention(tx, item, note, mentions),
+    editedAt: body === note.body ? note.editedAt : tx.at,
+    edits: merge.row.edits,
+  });
+}
+
+function hasRoomForPin(tx: Transaction, itemId: string): boolean {
+  const pins = tx
+    .find('notes', 'itemId', itemId)
+    .filter((note) => note.pinnedAt && !note.deletedAt);
+  return pins.length < LIMITS.pins;
+}
+
+/** A pin holds for the whole series, so it is carried to the parts that came after the note. */
+function pin(tx: Transaction, item: Item, note: Note, pinned: boolean): void {
+  requireManager(tx);
+  const merge = new Merge(tx, note);
+  if (!merge.claim('pinned')) return;
+  const change = { pinnedAt: pinned ? (note.pinnedAt ?? tx.at) : null, edits: merge.row.edits };
+  const everywhere = [note, ...twinsOf(tx, note)];
+  for (const part of partsOf(tx, item).filter((each) => canSee(tx.actor, each))) {
+    const there = everywhere.find(({ itemId }) => itemId === part.id);
+    const follows = item.seriesUntil && (part.seriesUntil ?? 'open') > item.seriesUntil;
+    if (!there && !(pinned && follows)) continue;
+    if (pinned && !there?.pinnedAt && !hasRoomForPin(tx, part.id)) {
+      throw invalid(`Up to ${LIMITS.pins} notes can be pinned. Unpin one first.`);
+    }
+    if (there === note) tx.put('notes', { ...note, ...change });
+    else if (there) tx.derive('notes', { ...there, ...change });
+    else carryNote(tx, { ...note, ...change }, part);
+  }
+}
+
+/** The part that now holds the note's day, unless its writer may not work on that part. */
+function placeOf(
+  tx: Transaction,
+  named: Item,
+  ref: z.output<typeof onOccurrence>,
+): { item: Item } & Pick<Note, 'occurrenceId' | 'day'> {
+  const stored = named.seriesId && ref.occurrenceId && tx.get('occurrences', ref.occurrenceId);
+  const inSeries = stored && seriesKey(tx.need('items', stored.itemId)) === named.seriesId;
+  const day = named.seriesId ? ((inSeries ? stored.day : ref.day) ?? null) : null;
+  const holder = partHolding(tx, named, day);
+  return {
+    item: !holder.deletedAt && canWorkOn(tx.actor, holder) ? holder : named,
+    occurrenceId: day || !named.recurrence ? occurrenceId(named, day) : null,
+    day,
+  };
+}
+
+export const noteRules = {
+  insert: rule(
+    onOccurrence.extend({
+      id: field.id,
+      itemId: field.id,
+      body: noteBody.default(''),
+      mentionIds,
+      photoCount: z.int().min(0).max(LIMITS.photos).default(0),
+      logKind: z.enum(LOG_KINDS).nullable().default(null),
+      logFor: z.array(field.label(LIMITS.name)).max(LIMITS.picks).default([]),
+      loggedAt: field.instant.nullish(),
+    }),
+    (tx, { id, itemId, body, photoCount, logKind, logFor, loggedAt, ...rest }) => {
+      const existing = tx.get('notes', id);
+      const named = workableItem(tx, existing?.itemId ?? itemId);
+      if (existing) return;
+      const { item, ...place } = placeOf(tx, named, rest);
+      const note: Note = {
+        id,
+        householdId: tx.householdId,
+        itemId: item.id,
+        ...place,
+        authorId: tx.actor.userId,
+        body,
+        createdAt: tx.at,
+        mentionIds: [],
+        photoCount,
+        logKind,
+        logFor,
+        loggedAt: logKind && (loggedAt ?? tx.at),
+        seenBy: [],
+        editedAt: null,
+        pinnedAt: null,
+        copyOf: null,
+        deletedAt: null,
+        deletedBy: null,
+        edits: {},
+      };
+      requireContent(note);
+      tx.put('notes', { ...note, mentionIds: mention(tx, item, note, rest.mentionIds ?? []) });
+      if (logKind === 'incident') tx.alerts.push({ kind: 'incident', itemId: item.id, noteId: id });
+    },
+  ),
+
+  update: rule(
+    byId.extend({ body: noteBody.optional(), mentionIds, pinned: z.boolean().optional() }),
+    (tx, { id, body, pinned, ...rest }) => {
+      const { note, item } = workableNote(tx, id);
+      const mentions = rest.mentionIds ?? note.mentionIds;
+      const edited = body === undefined ? note : edit(tx, item, note, body, mentions);
+      if (pinned !== undefined) pin(tx, item, edited, pinned);
+    },
+  ),
+
+  delete: rule(byId, (tx, { id }) => {
+    const note = tx.need('notes', id);
+    workableItem(tx, note.itemId);
+    if (note.authorId !== tx.actor.userId) requireManager(tx);
+    if (note.deletedAt) return;
+    changeEverywhere(tx, note, { deletedAt: tx.context.now, deletedBy: tx.actor.userId });
+  }),
+
+  /** Undo, for the person who deleted it. */
+  restore: rule(byId, (tx, { id }) => {
+    const note = tx.need('notes', id);
+    workableItem(tx, note.itemId);
+    if (!note.deletedAt) return;
+    if (note.deletedBy !== tx.actor.userId) throw forbidden('Someone else deleted this note.');
+    for (const each of [note, ...twinsOf(tx, note)]) {
+      const pinnedAt = each.pinnedAt && hasRoomForPin(tx, each.itemId) ? each.pinnedAt : null;
+      tx.derive('notes', { ...each, pinnedAt, deletedAt: null, deletedBy: null });
+    }
+  }),
+
+  /** These notes were on the person's screen. Any that are gone by now are passed over. */
+  see: rule(z.object({ ids: field.idList(LIMITS.opsInBatch) }), (tx, { ids }) => {
+    const { userId } = tx.actor;
+    for (const note of ids.map((id) => tx.get('notes', id))) {
+      if (!note || note.authorId === userId || note.seenBy.includes(userId)) continue;
+      const item = tx.get('items', note.itemId);
+      if (!item || item.deletedAt || note.deletedAt || !canSee(tx.actor, item)) continue;
+      tx.derive('notes', { ...note, seenBy: [...note.seenBy, userId] });
+    }
+  }),
+};

@@ -1,0 +1,78 @@
+// Rows in memory. A list keeps its identity until one of its rows changes, so screens and caches
+// can compare by reference, and a write costs the same in a household of any size.
+import type { AnyRow, Rows, TableName } from './model';
+import type { LookupKey, RowReader } from './tables';
+
+const NONE: readonly never[] = [];
+
+class Group {
+  readonly byId = new Map<string, AnyRow>();
+  private cached: readonly AnyRow[] | null = null;
+
+  get list(): readonly AnyRow[] {
+    return (this.cached ??= [...this.byId.values()]);
+  }
+
+  write(id: string, row: AnyRow | undefined): void {
+    if (row) this.byId.set(id, row);
+    else this.byId.delete(id);
+    this.cached = null;
+  }
+}
+
+class Index {
+  readonly groups = new Map<string, Group>();
+
+  constructor(private readonly key: keyof AnyRow) {}
+
+  move(id: string, before: AnyRow | undefined, after: AnyRow | undefined): void {
+    const from = before?.[this.key];
+    const to = after?.[this.key];
+    if (from && from !== to) this.groups.get(from)?.write(id, undefined);
+    if (!to) return;
+    let group = this.groups.get(to);
+    if (!group) this.groups.set(to, (group = new Group()));
+    group.write(id, after);
+  }
+}
+
+interface Table {
+  rows: Group;
+  indexes: Map<string, Index>;
+}
+
+export class RowStore implements RowReader {
+  private readonly tables: Partial<Record<TableName, Table>> = {};
+
+  get<T extends TableName>(table: T, id: string): Rows[T] | undefined {
+    return this.table(table).rows.byId.get(id) as Rows[T] | undefined;
+  }
+
+  all<T extends TableName>(table: T): readonly Rows[T][] {
+    return this.table(table).rows.list as readonly Rows[T][];
+  }
+
+  /** An index is built when it is first asked for. */
+  find<T extends TableName>(table: T, key: LookupKey<T>, value: string): readonly Rows[T][] {
+    const { rows, indexes } = this.table(table);
+    let index = indexes.get(key);
+    if (!index) {
+      indexes.set(key, (index = new Index(key as keyof AnyRow)));
+      for (const row of rows.byId.values()) index.move(row.id, undefined, row);
+    }
+    return (index.groups.get(value)?.list ?? NONE) as readonly Rows[T][];
+  }
+
+  /** Stores a row, or removes it when given none. */
+  write<T extends TableName>(table: T, id: string, row: Rows[T] | undefined): void {
+    const { rows, indexes } = this.table(table);
+    const before = rows.byId.get(id);
+    if (before === row) return;
+    rows.write(id, row);
+    for (const index of indexes.values()) index.move(id, before, row);
+  }
+
+  private table(name: TableName): Table {
+    return (this.tables[name] ??= { rows: new Group(), indexes: new Map() });
+  }
+}
