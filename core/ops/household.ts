@@ -23,6 +23,12 @@ export const DEFAULT_CATEGORIES = [
   { key: 'family', name: 'Family time', colour: '#6C63FF', icon: 'account-heart-outline' },
 ] as const;
 
+export type CategoryKey = (typeof DEFAULT_CATEGORIES)[number]['key'];
+
+export function defaultCategoryId(householdId: string, key: CategoryKey): string {
+  return derivedId('category', householdId, key);
+}
+
 export function foundHousehold(
   tx: Transaction,
   owner: Profile,
@@ -40,7 +46,7 @@ export function foundHousehold(
   });
   admitMember(tx, owner, 'owner');
   for (const category of DEFAULT_CATEGORIES) {
-    const id = derivedId('category', householdId, category.key);
+    const id = defaultCategoryId(householdId, category.key);
     tx.deriveNew('categories', { ...category, id, householdId, isDefault: true, edits: {} });
   }
   return household;
