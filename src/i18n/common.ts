@@ -41,13 +41,13 @@ export const common = {
   colours: {
     teal: 'Teal',
     green: 'Green',
-    gold: 'Gold',
     orange: 'Orange',
     red: 'Red',
     pink: 'Pink',
     purple: 'Purple',
     indigo: 'Indigo',
     blue: 'Blue',
+    sky: 'Sky blue',
     slate: 'Slate',
   },
 };

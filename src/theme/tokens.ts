@@ -106,16 +106,16 @@ export const people: Record<keyof typeof colours, [PersonColour, ...PersonColour
 
 /** A category stores its colour, so each of these shows on a light and on a dark card. */
 export const categoryColours = [
-  { name: 'teal', hex: '#1F9E8C' },
-  { name: 'green', hex: '#4C9A2A' },
-  { name: 'gold', hex: '#B08900' },
+  { name: 'teal', hex: '#2BA896' },
+  { name: 'green', hex: '#65A30D' },
   { name: 'orange', hex: '#D97706' },
   { name: 'red', hex: '#E5534B' },
-  { name: 'pink', hex: '#DB5A9B' },
-  { name: 'purple', hex: '#A85CD6' },
+  { name: 'pink', hex: '#E0679B' },
+  { name: 'purple', hex: '#C056C9' },
   { name: 'indigo', hex: '#6C63FF' },
-  { name: 'blue', hex: '#2B7FC7' },
-  { name: 'slate', hex: '#74839A' },
+  { name: 'blue', hex: '#2B7FC4' },
+  { name: 'sky', hex: '#0EA5C6' },
+  { name: 'slate', hex: '#64748B' },
 ] as const;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;

@@ -1,7 +1,7 @@
 // The layer that sheets and dialogs are drawn on. React Native's Modal keeps the caller's
 // contexts, lies above native screens, answers Android's back button and Escape, and holds the
 // focus in a browser. Paper's Portal does none of these.
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -11,6 +11,8 @@ import { layout } from './Layout';
 export interface OverlayProps {
   label: string;
   onClose: () => void;
+  /** Another overlay lies on top of this one. */
+  covered?: boolean;
   children: ReactNode;
 }
 
@@ -36,13 +38,27 @@ function Scrim({ onClose, children }: OverlayProps): ReactElement {
   );
 }
 
+/** The browser's Modal notes who had the focus too late, once an `autoFocus` field has taken it. */
+function useFocusReturn(): void {
+  const [opener] = useState(() => (Platform.OS === 'web' ? document.activeElement : null));
+  useEffect(
+    () => () => {
+      if (opener && opener instanceof HTMLElement)
+        queueMicrotask(() => document.activeElement === document.body && opener.focus());
+    },
+    [opener],
+  );
+}
+
 export function Overlay(props: OverlayProps): ReactElement {
+  useFocusReturn();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={props.label}
+      aria-hidden={props.covered}
       onRequestClose={props.onClose}
     >
       <Scrim {...props} />

@@ -1,4 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +23,10 @@ interface ScreenProps extends FrameProps {
 export function Screen({ title, actions, onBack, ...frame }: ScreenProps): ReactElement {
   const navigation = useContext(NavigationContext);
   const { top } = useSafeAreaInsets();
-  const back = onBack === undefined && navigation?.canGoBack() ? () => navigation.goBack() : onBack;
+  const route = useContext(NavigationRouteContext);
+  // Not canGoBack(), which is also true of the first screen while another lies on top of it.
+  const pushed = navigation && navigation.getState().routes[0]?.key !== route?.key;
+  const back = onBack === undefined && pushed ? () => navigation.goBack() : onBack;
   const header =
     title === undefined ? (
       <View style={{ height: top }} />

@@ -1,17 +1,18 @@
 // A panel that rises from the bottom of a phone, and sits in the middle of a wide window.
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Easing, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../i18n';
 import { makeStyles, size, space } from '../theme';
-import { confirmDiscard } from './dialogs';
+import { confirmDiscard, useQuestions } from './dialogs';
 import { IconButton } from './IconButton';
 import { FormScroll, useBottomInset } from './keyboard';
 import { layout, Row } from './Layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { SheetToasts } from './ToastHost';
+import { liftToastsTo, useToasts } from './toasts';
 
 interface PanelProps {
   title: string;
@@ -105,22 +106,24 @@ interface SheetProps extends PanelProps {
   dirty?: boolean;
 }
 
-export function Sheet({
-  visible = true,
-  dirty,
-  onClose,
-  ...panel
-}: SheetProps): ReactElement | null {
-  if (!visible) return null;
+function OpenSheet({ dirty, onClose, ...panel }: Omit<SheetProps, 'visible'>): ReactElement {
+  const id = useId();
+  useEffect(() => liftToastsTo(id), [id]);
+  const underSheet = useToasts(({ sheets }) => sheets.slice(0, -1).includes(id));
+  const underQuestion = useQuestions(({ queue }) => queue.length > 0);
   const close = async () => {
     if (!dirty || (await confirmDiscard())) onClose();
   };
   return (
-    <Overlay label={panel.title} onClose={close}>
+    <Overlay label={panel.title} onClose={close} covered={underSheet || underQuestion}>
       <SheetPanel {...panel} onClose={close} />
-      <SheetToasts />
+      {!underSheet && <SheetToasts />}
     </Overlay>
   );
+}
+
+export function Sheet({ visible = true, ...sheet }: SheetProps): ReactElement | null {
+  return visible ? <OpenSheet {...sheet} /> : null;
 }
 
 const useStyles = makeStyles(({ colours, radius }) => ({

@@ -1,3 +1,4 @@
+import { countCodePoints } from '@porchnote/core/text';
 import { useId, useState, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
@@ -29,7 +30,7 @@ export function TextField({
   const id = useId();
   const [focused, focusHandlers] = useFocus(input);
   const [revealed, setRevealed] = useState(false);
-  const used = [...input.value.trim()].length;
+  const used = countCodePoints(input.value.trim());
   const words = {
     hint,
     error: error ?? (used > limit ? t.common.overLimit(used - limit) : undefined),

@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -10,10 +10,10 @@ import { IconButton } from './IconButton';
 import { useKeyboardHeight } from './keyboard';
 import { layout } from './Layout';
 import { Text } from './Text';
-import { dismissToast, liftToastsTo, useToasts, type ShownToast } from './toasts';
+import { dismissToast, useToasts, type ShownToast } from './toasts';
 import { useAnnouncement } from './useAnnouncement';
 
-const MOST_AT_ONCE = 3;
+const MOST_AT_ONCE = 2;
 const READING_MS = 4000;
 const DECIDING_MS = 8000;
 
@@ -93,12 +93,9 @@ export function ToastHost(): ReactElement | null {
 }
 
 /** Toasts at the top of an open sheet's layer, clear of its buttons. */
-export function SheetToasts(): ReactElement | null {
-  const id = useId();
+export function SheetToasts(): ReactElement {
   const { top } = useSafeAreaInsets();
-  const topmost = useToasts(({ sheets }) => sheets[sheets.length - 1] === id);
-  useEffect(() => liftToastsTo(id), [id]);
-  return topmost ? <ToastPile edge={{ top }} /> : null;
+  return <ToastPile edge={{ top }} />;
 }
 
 const useStyles = makeStyles(({ colours, radius, shadow, space }) => ({

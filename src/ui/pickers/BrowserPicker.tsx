@@ -43,10 +43,10 @@ export function BrowserPicker(props: PickerProps): ReactElement {
           }}
           style={{
             ...font.regular,
-            flex: 1,
-            width: 0,
+            flex: '1 1 auto',
+            minWidth: 0,
             minHeight: size.target,
-            padding: `0 ${space.sm}px 0 ${space.md}px`,
+            padding: `0 ${space.xs}px 0 ${space.md}px`,
             border: 0,
             outline: 0,
             background: 'none',

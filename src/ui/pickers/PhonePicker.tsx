@@ -90,7 +90,8 @@ export function PhonePicker(props: PickerProps): ReactElement {
 
 const styles = StyleSheet.create({
   opener: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
