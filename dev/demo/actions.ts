@@ -16,7 +16,8 @@ export async function add<T extends Insert['table']>(
   when?: Instant,
 ): Promise<string> {
   const id = randomUUID();
-  await who.does({ table, op: 'insert', payload: { id, ...fields } } as Change, when);
+  const payload: object = { id, ...fields };
+  await who.does({ table, op: 'insert', payload } as Change, when);
   return id;
 }
 
