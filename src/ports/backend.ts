@@ -39,7 +39,13 @@ export interface LiveListener {
   onClose(code: number): void;
 }
 
-/** The calls of a signed-in person. */
+export interface Credentials {
+  accessToken(): string;
+  /** Replaces a token that the server turned down. Calls at the same time share one refresh. */
+  renew(rejected: string): Promise<void>;
+}
+
+/** The calls of a signed-in person. One that gets a 401 renews its token and tries once more. */
 export interface Backend {
   /** GET /me */
   me(): Promise<Api.User>;
