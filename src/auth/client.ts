@@ -1,8 +1,10 @@
 // The app without its screens: who is signed in, and the way from one session to the next.
 import type { User, VerifyRequest } from '@porchnote/core/api';
-import { createStore } from 'zustand/vanilla';
+import type { Instant } from '@porchnote/core/model';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ignore, storageFailure } from '../lib/errors';
+import { startMinuteTicker } from '../lib/minuteTicker';
 import { Job } from '../lib/sync/job';
 import type { Ports } from '../ports';
 import type { Stop } from '../ports/device';
@@ -27,6 +29,7 @@ export class Client {
     expiredEmail: null,
   }));
   readonly started: Promise<void>;
+  readonly now: StoreApi<Instant>;
 
   private lastTurn: Promise<unknown> = Promise.resolve();
   private readonly cleanups: Stop[] = [];
@@ -38,7 +41,10 @@ export class Client {
     this.started = this.followStoredTokens('expired').then(() =>
       this.store.setState({ started: true }),
     );
+    const [now, stopTicking] = startMinuteTicker(ports);
+    this.now = now;
     this.cleanups.push(
+      stopTicking,
       ports.tabs.onAnnouncement((topic) => {
         if (topic === 'signedOut') void this.followStoredTokens(topic);
         if (topic === 'signedIn' || topic === 'expired') void this.followStoredTokens('expired');

@@ -149,7 +149,7 @@ export class Session {
 
   switchHousehold(householdId: string): void {
     const current = this.replica(householdId);
-    if (!current) return;
+    if (!current || current === this.store.getState().current) return;
     this.store.setState({ current });
     this.settings.set(CURRENT_HOUSEHOLD, householdId).catch(ignore);
   }

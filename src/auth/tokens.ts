@@ -8,7 +8,11 @@ import type { Ports } from '../ports';
 import { ApiError, type Credentials } from '../ports/backend';
 import { parseJson } from '../store/shelf';
 
-const tokenPair = z.object({ userId: z.string(), accessToken: z.string(), refreshToken: z.string() });
+const tokenPair = z.object({
+  userId: z.string(),
+  accessToken: z.string(),
+  refreshToken: z.string(),
+});
 
 export type TokenPair = z.infer<typeof tokenPair>;
 

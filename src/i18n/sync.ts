@@ -2,7 +2,7 @@
 export const sync = {
   offline: 'You’re offline.',
   serverDown: 'Porchnote isn’t answering.',
-  upToDate: (when: string): string => `Last up to date ${when}.`,
+  upToDate: (when: string): string => `Last up to date: ${when}.`,
   waiting: (count: number): string =>
     count === 1 ? '1 change is waiting to send.' : `${count} changes are waiting to send.`,
   pending: 'Waiting to send',
@@ -48,7 +48,7 @@ export const sync = {
   crash: {
     title: 'Something went wrong',
     text: 'Your notes and unsent changes are safe on this device.',
-    restart: 'Back to Today',
+    restart: 'Try again',
   },
 
   noServer: {

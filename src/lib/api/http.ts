@@ -26,7 +26,12 @@ export class Http {
     readonly serverUrl: string,
     private readonly clock: Clock,
   ) {
-    this.axios = create({ baseURL: serverUrl, timeout: TIMEOUT_MS, validateStatus: null, allowAbsoluteUrls: false });
+    this.axios = create({
+      baseURL: serverUrl,
+      timeout: TIMEOUT_MS,
+      validateStatus: null,
+      allowAbsoluteUrls: false,
+    });
   }
 
   async request<T>(config: AxiosRequestConfig): Promise<T> {

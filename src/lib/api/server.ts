@@ -47,7 +47,13 @@ function backendOver(http: Http, credentials: Credentials): Backend {
     { headers, ...config }: AxiosRequestConfig = {},
   ): Promise<T> {
     const attempt = (token: string): Promise<T> =>
-      http.request({ ...config, method, url, data, headers: { ...headers, Authorization: `Bearer ${token}` } });
+      http.request({
+        ...config,
+        method,
+        url,
+        data,
+        headers: { ...headers, Authorization: `Bearer ${token}` },
+      });
     const token = credentials.accessToken();
     try {
       return await attempt(token);
@@ -69,7 +75,8 @@ function backendOver(http: Http, credentials: Credentials): Backend {
 
     createHousehold: (request) => call('POST', '/households', request),
     deleteHousehold: (id) => call('DELETE', `/households/${id}`),
-    changeRole: (id, userId, role) => call('PATCH', `/households/${id}/members/${userId}`, { role }),
+    changeRole: (id, userId, role) =>
+      call('PATCH', `/households/${id}/members/${userId}`, { role }),
     removeMember: (id, userId) => call('DELETE', `/households/${id}/members/${userId}`),
 
     invite: (request) => call('POST', '/invites', request),
@@ -94,7 +101,10 @@ function backendOver(http: Http, credentials: Credentials): Backend {
   };
 }
 
-export function serverPorts(serverUrl: string, clock: Clock): Pick<Ports, 'accounts' | 'backendFor'> {
+export function serverPorts(
+  serverUrl: string,
+  clock: Clock,
+): Pick<Ports, 'accounts' | 'backendFor'> {
   const http = new Http(serverUrl, clock);
   return {
     accounts: accountsOver(http),

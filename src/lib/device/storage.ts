@@ -6,7 +6,8 @@ import type { Storage } from '../../ports/storage';
 
 export function phoneStorage(): Storage {
   return {
-    keys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+    keys: async (prefix) =>
+      (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
     async read(keys) {
       const found = new Map(await AsyncStorage.multiGet(keys));
       return keys.map((key) => found.get(key) ?? null);

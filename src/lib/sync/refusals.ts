@@ -24,7 +24,12 @@ export async function keepText(
 }
 
 /** The op leaves the outbox at once, and the disk only when its text is safe there. */
-export async function dropOp(context: SyncContext, op: Queued, reason: string, itemId: string | null): Promise<void> {
+export async function dropOp(
+  context: SyncContext,
+  op: Queued,
+  reason: string,
+  itemId: string | null,
+): Promise<void> {
   context.outbox.release([op]);
   await keepText(context, op, reason, itemId);
   await context.outbox.erase([op]);

@@ -1,0 +1,28 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ComponentType } from 'react';
+import { useStore } from 'zustand';
+
+import { createClient } from '../src/auth/client';
+import { ClientProvider } from '../src/hooks';
+import type { Ports } from '../src/ports';
+import { UiProvider } from '../src/ui';
+import { EXTENSIONS } from './extensions';
+import { ErrorBoundary } from './Failures';
+import { Navigation } from './Navigation';
+
+/** The client starts here and not on mount, so the disk is read while React and the fonts load. */
+export function createApp(ports: Ports): ComponentType {
+  void preventAutoHideAsync();
+  const client = createClient(ports, EXTENSIONS);
+
+  return function App() {
+    const started = useStore(client.store, (state) => state.started);
+    return (
+      <ClientProvider client={client}>
+        <UiProvider>
+          <ErrorBoundary>{started && <Navigation />}</ErrorBoundary>
+        </UiProvider>
+      </ClientProvider>
+    );
+  };
+}

@@ -1,0 +1,53 @@
+// Each screen's name and parameters. An item and a `day` together name one occurrence.
+import type { ContactCard, Day, Kind, TextVersion } from '@porchnote/core/model';
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = Record<'Today' | 'Calendar' | 'Lists' | 'Settings', undefined>;
+
+export type StackParams = {
+  /** `next` is the path to open once signed in. */
+  SignIn: { next?: string } | undefined;
+  Setup: undefined;
+  AcceptInvite: { token: string };
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Folder: { folderId: string };
+  Categories: undefined;
+  Templates: undefined;
+  Item: { itemId: string; day?: Day; noteId?: string };
+  ItemEditor:
+    | {
+        itemId?: string;
+        day?: Day;
+        templateId?: string;
+        categoryId?: string;
+        folderId?: string;
+        kind?: Kind;
+        date?: Day;
+      }
+    | undefined;
+  Versions: { itemId: string; field: TextVersion['field'] };
+  Briefing: { itemId: string; day?: Day };
+  BriefingEditor: { itemId: string; day?: Day };
+  Care: undefined;
+  PersonEditor: { personId?: string } | undefined;
+  ContactEditor: { contactId?: string; kind?: ContactCard['kind'] } | undefined;
+  Members: undefined;
+  Profile: undefined;
+  Password: undefined;
+  Notifications: undefined;
+  Household: undefined;
+  Unsent: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation()
+    interface RootParamList extends StackParams {}
+  }
+}
+
+/** For navigating from outside a screen. */
+export const rootNavigation = createNavigationContainerRef<StackParams>();

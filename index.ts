@@ -1,0 +1,14 @@
+// The production entry: hands the real adapters to the app.
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { createApp } from './app/createApp';
+import { NoServer } from './app/Failures';
+import { devicePorts } from './src/lib/device/ports';
+
+const serverUrl =
+  Platform.OS === 'web' ? window.location.origin : (process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+
+registerRootComponent(
+  /^\s*https?:\/\/./.test(serverUrl) ? createApp(devicePorts(serverUrl)) : NoServer,
+);
