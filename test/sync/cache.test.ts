@@ -1,0 +1,187 @@
+// Pulling, and what reaches the disk. These need small pages and a disk that stalls on cue.
+import { beforeEach, expect, test } from 'vitest';
+
+import { t } from '../../src/i18n';
+import { MemoryServer } from '../standIns/memoryServer';
+import {
+  addItem,
+  addNote,
+  editItem,
+  eventually,
+  expectConverged,
+  gate,
+  launch,
+  parents,
+} from './family';
+
+let world;
+beforeEach(() => {
+  world = new MemoryServer();
+});
+
+const manyItems = (length) =>
+  Array.from({ length }, (_, n) => addItem({ title: `Item ${n}`, visibility: 'household' }));
+
+test('one change rewrites one small shard, together with the cursor', async () => {
+  const { maya, dan, itemId } = await parents(world);
+  await maya.send(...Array.from({ length: 1000 }, (_, n) => addNote(itemId, `Note ${n}`)));
+  await maya.sync();
+  await dan.sync();
+  const { writes } = dan.device.storage;
+  writes.length = 0;
+  await maya.send(addNote(itemId, 'One more'));
+  await maya.sync();
+  await dan.sync();
+  const withRows = writes.filter((entries) => entries.some(([, text]) => text?.startsWith('[')));
+  expect(withRows).toHaveLength(1);
+  const [[, shard], [manifestKey], ...rest] = withRows[0];
+  expect(JSON.parse(shard).length).toBeLessThan(150);
+  expect([manifestKey, rest]).toEqual([expect.stringMatching(/manifest$/), []]);
+
+  const before = dan.everyRow();
+  dan.device.network.setOnline(false);
+  expect((await dan.restart()).everyRow()).toEqual(before);
+});
+
+test('Today can be drawn, with unsent changes on it, before the notes are read', async () => {
+  const { maya, itemId } = await parents(world);
+  const old = addNote(itemId, 'Old');
+  await maya.send(old);
+  await maya.sync();
+  const { storage, network } = maya.device;
+  network.setOnline(false);
+  await maya.send(editItem(itemId, { title: 'Diving' }), {
+    table: 'notes',
+    op: 'update',
+    payload: { id: old.payload.id, body: 'Edited' },
+  });
+  maya.client.stop();
+
+  const notesRead = gate();
+  const read = storage.read.bind(storage);
+  storage.read = async (keys) => {
+    if (keys.some((key) => key.includes('/notes/'))) await notesRead.opened;
+    return read(keys);
+  };
+  const app = await launch(maya.device);
+  await eventually(() => expect(app.state()).toMatchObject({ ready: true, lateLoaded: false }));
+  await app.send(addNote(itemId, 'New'));
+  expect([app.titles(), app.notes(itemId)]).toEqual([['Diving'], ['New']]);
+  notesRead.open();
+  await app.home().loaded;
+  expect([app.state().lateLoaded, app.notes(itemId)]).toEqual([true, ['Edited', 'New']]);
+});
+
+test('a long pull shows each page, and resumes after a break', async () => {
+  const { maya, dan } = await parents(world);
+  const { network } = dan.device;
+  network.blockSockets();
+  await maya.send(...manyItems(30));
+  await maya.sync();
+  world.data.pageSize = 10;
+  network.intercept.sync = (passOn, query) => {
+    network.loseNextReply('sync');
+    return passOn(query);
+  };
+  await expect(dan.sync()).rejects.toMatchObject({ status: 0 });
+  expect(dan.titles()).toHaveLength(11);
+  expect(dan.device.storage.dump()).not.toContain('Item 0');
+
+  await maya.add({ title: 'Meanwhile' });
+  await maya.sync();
+  const queries = [];
+  network.intercept.sync = (passOn, query) => passOn(queries[queries.push(query) - 1]);
+  await dan.sync();
+  expect(queries[0].page).toBeDefined();
+  await expectConverged(dan);
+});
+
+test('a reset never blanks what stays, and is not reported as news', async () => {
+  const { maya, dan } = await parents(world);
+  await maya.send(...manyItems(20));
+  await maya.sync();
+  await dan.sync();
+  world.data.pageSize = 7;
+  const [counts, freshness] = [new Set(), new Set()];
+  dan.home().store.subscribe(() => counts.add(dan.titles().length));
+  dan.client.session.pulled.listen(({ fresh }) => freshness.add(fresh));
+  await maya.client.session.backend.changeRole(maya.home().id, dan.userId, 'helper');
+  await dan.sync();
+  expect([[...counts], [...freshness]]).toEqual([[21, 20], [true]]);
+  expect(dan.device.storage.dump()).not.toContain('Swimming');
+});
+
+test('listeners hear each pulled row as it was before and after', async () => {
+  const { maya, dan, itemId } = await parents(world);
+  const heard = [];
+  dan.client.session.pulled.listen((pulled) => heard.push(pulled));
+  await maya.send(editItem(itemId, { title: 'Diving' }));
+  const change = { table: 'items', before: { title: 'Swimming' }, after: { title: 'Diving' } };
+  await eventually(() => expect(heard).toMatchObject([{ fresh: false, changes: [change] }]));
+});
+
+test('without a socket, news comes every 15 seconds and on returning to the app', async () => {
+  const { maya, dan, itemId } = await parents(world);
+  const { network, clock } = dan.device;
+  network.blockSockets();
+  await maya.send(addNote(itemId, 'Polled'));
+  await maya.sync();
+  clock.advance(14_999);
+  await maya.sync();
+  expect(dan.notes(itemId)).toEqual([]);
+  clock.advance(1);
+  await eventually(() => expect(dan.notes(itemId)).toEqual(['Polled']));
+
+  await maya.send(addNote(itemId, 'Returned'));
+  await maya.sync();
+  network.returnToForeground();
+  await eventually(() => expect(dan.notes(itemId)).toContain('Returned'));
+});
+
+test('when the cache cannot be written, sent ops stay on disk and the person is told once', async () => {
+  const { maya, itemId } = await parents(world);
+  maya.device.storage.rejects = (key) => key.includes('/cache/');
+  await maya.send(addNote(itemId, 'Towel'));
+  await expect(maya.sync()).rejects.toThrow(t.sync.errors.storage);
+  await expect(maya.sync()).rejects.toThrow(t.sync.errors.storage);
+  expect([maya.notices, maya.opsOnDisk()]).toEqual([[t.sync.errors.cache], 1]);
+
+  maya.device.storage.rejects = () => false;
+  await maya.sync();
+  maya.device.network.setOnline(false);
+  const app = await maya.restart();
+  expect([app.notes(itemId), app.opsOnDisk()]).toEqual([['Towel'], 0]);
+});
+
+test('a tab that lags behind does not write its older rows over the other tab’s', async () => {
+  const { maya, dan, itemId } = await parents(world);
+  const { network } = dan.device;
+  network.blockSockets();
+  const slowTab = await launch(dan.device);
+  await slowTab.sync();
+  const rename = (title) => maya.send(editItem(itemId, { title })).then(maya.sync);
+
+  await rename('Older');
+  const [asked, answer] = [gate(), gate()];
+  network.intercept.sync = async (passOn, query) => {
+    delete network.intercept.sync;
+    const page = await passOn(query);
+    asked.open();
+    return answer.opened.then(() => page);
+  };
+  const slowSync = slowTab.sync();
+  await asked.opened;
+  await rename('Newer');
+  await dan.sync();
+  answer.open();
+  await slowSync;
+  expect(slowTab.titles()).toEqual(['Older']);
+  slowTab.client.stop();
+
+  await maya.send(addNote(itemId, 'Moves the cursor on'));
+  await maya.sync();
+  await dan.sync();
+  const app = await dan.restart();
+  await app.sync();
+  await expectConverged(app);
+});
