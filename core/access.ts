@@ -43,7 +43,12 @@ export function canInvite(member: Member, role: 'copilot' | 'helper'): boolean {
 }
 
 /** Whether a sync gives this row to this member of its household. */
-export function canRead(rows: RowReader, member: Member, table: TableName, row: AnyRow): boolean {
+export function canRead(
+  rows: Pick<RowReader, 'get'>,
+  member: Member,
+  table: TableName,
+  row: AnyRow,
+): boolean {
   const { readers } = TABLES[table];
   if (member.status !== 'active' || ('deletedAt' in row && row.deletedAt)) return false;
   if (readers === 'managers' && !isManager(member)) return false;

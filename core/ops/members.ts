@@ -36,7 +36,7 @@ function activeMember(tx: Transaction, userId: string): Membership {
   return member;
 }
 
-function requireOwner(tx: Transaction): void {
+export function requireOwner(tx: Transaction): void {
   if (tx.actor.role !== 'owner') throw forbidden('Only the owner can do this.');
 }
 
