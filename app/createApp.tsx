@@ -1,5 +1,6 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType } from 'react';
+import { z } from 'zod';
 import { useStore } from 'zustand';
 
 import { createClient } from '../src/auth/client';
@@ -12,6 +13,8 @@ import { Navigation } from './Navigation';
 
 /** The client starts here and not on mount, so the disk is read while React and the fonts load. */
 export function createApp(ports: Ports): ComponentType {
+  // The page's content security policy forbids the code that zod would otherwise generate.
+  z.config({ jitless: true });
   void preventAutoHideAsync();
   const client = createClient(ports, EXTENSIONS);
 

@@ -99,6 +99,7 @@ export class Session {
         connected ? this.live.wake() : this.reachability.disconnected(),
       ),
     ];
+    await Promise.all(this.replicas.map(({ opened }) => opened));
     for (const start of extensions) this.extension(start);
     this.live.wake();
   }

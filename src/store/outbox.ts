@@ -1,7 +1,7 @@
 // One person's unsent ops in the order they were made, each under a key of its own on disk.
 import type { Op } from '@porchnote/core/api';
 import type { Change } from '@porchnote/core/ops/apply';
-import { toInstant } from '@porchnote/core/time';
+import { MINUTE_MS, toInstant } from '@porchnote/core/time';
 import { z } from 'zod';
 
 import { ignore } from '../lib/errors';
@@ -120,6 +120,18 @@ export class Outbox {
     // Should this fail, the next start corrects them again.
     this.store(corrected.filter(({ stage }) => stage === 'waiting')).catch(ignore);
     return true;
+  }
+
+  /**
+   * For just after a reply, when the offset can be trusted. The server caps an op's time at its
+   * own, so a clock that once jumped ahead need not keep every later op in the future.
+   */
+  returnToPresent(): void {
+    const serverNow = this.ports.clock.now() + (this.clockOffset() ?? 0);
+    if (this.timing.floor > serverNow + MINUTE_MS) {
+      this.timing.floor = serverNow;
+      this.store([]).catch(ignore);
+    }
   }
 
   /** Takes ops out of memory. They stay on disk until they are erased. */

@@ -142,6 +142,20 @@ test('a device keeps its own order when its clock is set back', async () => {
   expect([dan.titles(), maya.notices]).toEqual([['Second'], []]);
 });
 
+test('a clock that was ahead for a while does not put later edits in the future', async () => {
+  const { maya, itemId } = await parents(world);
+  maya.device.network.setOnline(false);
+  maya.device.clock.skew = 100 * HOUR_MS;
+  await maya.send(addNote(itemId, 'From the future'));
+  maya.device.clock.skew = 0;
+  await maya.reconnect();
+  maya.device.network.setOnline(false);
+  const app = await maya.restart();
+  await app.send(editItem(itemId, { title: 'Diving' }));
+  const { updatedAt } = app.home().rows.get('items', itemId);
+  expect(Date.parse(updatedAt)).toBeLessThan(Date.now() + HOUR_MS);
+});
+
 test('long ops are sent in requests that stay within the limits', async () => {
   const maya = await found(world);
   const sizes = [];

@@ -61,6 +61,7 @@ export async function push(context: SyncContext, target: PushTarget): Promise<vo
     try {
       results = await context.watch(backend.sendOps(target.id, batch.map(onTheWire)));
       limit = Math.min(BATCH.ops, limit * 2);
+      outbox.returnToPresent();
     } catch (error) {
       if (!isRefusal(error)) throw error;
       if (error.status === 403) return context.onAccessLost(target.id);

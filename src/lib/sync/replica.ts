@@ -1,7 +1,7 @@
 // One household on this device: its rows, and the three jobs that keep them in step. Sending,
 // pulling and saving each run alone, so a long or failing one never holds up the others.
 import type { SyncPage } from '@porchnote/core/api';
-import type { AnyRow, Instant, TableName } from '@porchnote/core/model';
+import type { Instant } from '@porchnote/core/model';
 import type { Change } from '@porchnote/core/ops/apply';
 import type { RowStore } from '@porchnote/core/rowStore';
 import { toInstant } from '@porchnote/core/time';
@@ -12,7 +12,7 @@ import { Cache } from '../../store/cache';
 import type { Queued } from '../../store/outbox';
 import type { Shelf } from '../../store/shelf';
 import { View } from '../../store/view';
-import { isRefusal, plainWords, ReadableError, storageFailure } from '../errors';
+import { ignore, isRefusal, plainWords, ReadableError, storageFailure } from '../errors';
 import type { RowChange, SyncContext } from './context';
 import { Job } from './job';
 import { isReadMark } from './opTraits';
@@ -45,6 +45,8 @@ export class Replica {
     pendingIds: new Set(),
     pendingCount: 0,
   }));
+  /** Resolves when all but the late tables have been read from disk. */
+  readonly opened: Promise<void>;
   /** Resolves when all that the disk held has been read. */
   readonly loaded: Promise<void>;
 
@@ -70,7 +72,10 @@ export class Replica {
       pull: new Job(context.clock, () => this.pull()),
       save: new Job(context.clock, () => this.save()),
     };
-    this.loaded = this.load();
+    // A damaged cache leaves no cursor, so the next pull brings everything.
+    const early = this.loadEarly();
+    this.opened = early.then(ignore, ignore);
+    this.loaded = early.then((cursor) => this.loadLate(cursor)).catch(ignore);
   }
 
   /** Shows the changes at once and resolves when they are on disk. It takes all of them or none. */
@@ -114,24 +119,29 @@ export class Replica {
     for (const job of Object.values(this.jobs)) job.stop();
   }
 
-  private async load(): Promise<void> {
-    const show = (loaded: [TableName, AnyRow[]][]): void =>
+  private async loadEarly(): Promise<string | undefined> {
+    const stored = await this.cache.open();
+    if (!stored) return undefined;
+    await this.loadTables(false);
+    this.publish({ ready: this.canBeDrawn(), firstSyncDone: true, syncedAt: stored.syncedAt });
+    return stored.cursor;
+  }
+
+  private async loadLate(cursor: string | undefined): Promise<void> {
+    if (!cursor || !this.canBeDrawn()) return;
+    await this.loadTables(true);
+    this.cursor = cursor;
+    this.publish({ lateLoaded: true });
+  }
+
+  private loadTables(late: boolean): Promise<void> {
+    return this.cache.load(late, (loaded) =>
       this.rebase(() => {
         for (const [table, rows] of loaded) {
           for (const row of rows) this.rows.write(table, row.id, row);
         }
-      });
-    try {
-      const stored = await this.cache.open();
-      if (!stored) return;
-      await this.cache.load(false, show);
-      this.publish({ ready: this.canBeDrawn(), firstSyncDone: true, syncedAt: stored.syncedAt });
-      await this.cache.load(true, show);
-      this.publish({ lateLoaded: true });
-      if (this.canBeDrawn()) this.cursor = stored.cursor;
-    } catch {
-      // Without a cursor the next pull brings everything. What could be read shows until then.
-    }
+      }),
+    );
   }
 
   private push(): Promise<void> {
