@@ -37,7 +37,7 @@ function profileCalls(server: MemoryServer, userId: string) {
     setPassword: (request: Api.PasswordRequest) =>
       update({ hasPassword: !!parsed(Api.passwordRequest, request) }),
     setProfilePhoto(jpeg: ArrayBuffer | null) {
-      const photoUrl = `/users/${userId}/photo?v=${randomUUID()}`;
+      const photoUrl = `/users/${userId}/photos/${randomUUID()}`;
       if (jpeg) server.photos.set(photoUrl, jpeg);
       return update({ photoUrl: jpeg && photoUrl });
     },

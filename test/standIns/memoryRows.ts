@@ -10,6 +10,8 @@ import { toInstant } from '@porchnote/core/time';
 
 type Visible = Map<string, { table: TableName; row: AnyRow }>;
 
+const NOT_A_MEMBER = { code: 'forbidden', message: 'You are not a member of this household.' };
+
 export class MemoryRows {
   readonly rows = new RowStore();
   pageSize = 5000;
@@ -30,7 +32,7 @@ export class MemoryRows {
 
   member(householdId: string, userId: string) {
     const member = this.members(householdId).find((each) => each.userId === userId);
-    if (!member) throw forbidden('You are not a member of this household.');
+    if (!member) throw forbidden(NOT_A_MEMBER.message);
     return member;
   }
 
@@ -42,8 +44,9 @@ export class MemoryRows {
   }
 
   applyOps(householdId: string, userId: string, ops: Op[]): OpResult[] {
-    this.member(householdId, userId);
+    const isMember = this.members(householdId).some((each) => each.userId === userId);
     return ops.map((op) => {
+      if (!isMember) return { localId: op.localId, status: 403, error: NOT_A_MEMBER };
       const key = userId + op.localId;
       if (!this.results.has(key)) {
         const { status, error, writes } = applyOp(this.rows, this.context(householdId, userId), op);

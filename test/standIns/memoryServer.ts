@@ -76,10 +76,11 @@ export class MemoryServer {
     const invite = this.data.rows.get('invites', this.inviteTokens.get(token) ?? '');
     if (!invite) throw new ApiError(404, 'not_found', 'This invitation doesn’t exist.');
     const expired = invite.status === 'pending' && invite.expiresAt < toInstant(this.now());
-    if (mustBeOpen && (expired || invite.status !== 'pending')) {
-      throw new ApiError(410, 'invite_closed', 'This invitation is no longer open.');
+    const status = expired ? 'expired' : invite.status;
+    if (mustBeOpen && status !== 'pending') {
+      throw new ApiError(410, `invite_${status}`, 'This invitation is no longer open.');
     }
-    return expired ? { ...invite, status: 'expired' as const } : invite;
+    return { ...invite, status };
   }
 
   tell(userId: string, message: LiveMessage) {
