@@ -3,7 +3,7 @@ import { Logger as WorkerLogger, run, type Task } from 'graphile-worker';
 import type { Logger } from 'pino';
 import { createPool } from '../db/database';
 import { faultOf } from '../logging';
-import type { MailJob } from '../repos/mailQueue';
+import { freeAbandonedMail, type MailJob } from '../repos/mailQueue';
 import type { Deps } from '../services/deps';
 import { deliverMail, releaseLetters } from './mail';
 import { settleReminders } from './reminders';
@@ -19,6 +19,7 @@ const CRONTAB = `
 export async function sweep(deps: Deps): Promise<void> {
   await settleReminders(deps);
   await releaseLetters(deps);
+  await freeAbandonedMail(deps.db);
 }
 
 /** Passes on the queue's warnings and errors, without the jobs' payloads. */

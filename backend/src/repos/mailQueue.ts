@@ -1,7 +1,7 @@
 // Mail is queued in the transaction that calls for it, so it goes out if and only if that commits.
 import type { Instant } from '@porchnote/core/model';
 import { eq, lte } from 'drizzle-orm';
-import type { Connection } from '../db/database';
+import type { Connection, Queries } from '../db/database';
 import { waitingLetters, type Letter } from '../db/schema/bookkeeping';
 
 export type { Letter };
@@ -11,6 +11,15 @@ export type MailJob = { sealed: string } | { letter: Letter };
 
 export function queueMail(connection: Connection, job: MailJob): void {
   connection.send(`select from graphile_worker.add_job('mail', $1)`, [JSON.stringify(job)]);
+}
+
+/**
+ * Frees mail that a process was sending when it died, which the queue would leave locked for hours.
+ * A living process gives up on SMTP much sooner than this.
+ */
+export async function freeAbandonedMail(queries: Queries): Promise<void> {
+  await queries.query(`select graphile_worker.force_unlock_workers(array[locked_by])
+    from graphile_worker.jobs where task_identifier = 'mail' and locked_at < now() - interval '3 min'`);
 }
 
 /** Does nothing when a letter with this id is waiting, or was sent. */

@@ -31,8 +31,8 @@ const STATEMENTS = perTable(({ name, columns, record }) => {
   };
 });
 
-const KINDS = ['delete', 'update', 'insert', 'upsert'] as const;
-type Kind = (typeof KINDS)[number];
+const KEEPING = ['update', 'insert', 'upsert'] as const;
+type Kind = (typeof KEEPING)[number] | 'delete';
 
 /** A person's write is never an upsert, which would have to pass the insert policy as well. */
 function kindOf({ before, after, derived }: Write): Kind {
@@ -52,26 +52,28 @@ function valuesFor(kind: Kind, writes: Write[], stamp: Instant): unknown[] {
   ];
 }
 
-function sendTable(connection: Connection, at: Stamped, table: TableName, writes: Write[]): void {
-  for (const derived of [false, true]) {
-    for (const kind of KINDS) {
-      const group = writes.filter((write) => write.derived === derived && kindOf(write) === kind);
-      if (group.length === 0) continue;
-      connection.restricted(!derived);
-      connection.send(STATEMENTS[table][kind], [
-        group.length,
-        at.householdId,
-        ...valuesFor(kind, group, at.stamp),
-      ]);
-    }
-  }
-}
+/** Parents are written before their children, and deleted after them. */
+const ORDER = [
+  ...TABLE_NAMES.flatMap((table) => KEEPING.map((kind) => ({ table, kind }))),
+  ...TABLE_NAMES.toReversed().map((table) => ({ table, kind: 'delete' as const })),
+].flatMap((step) =>
+  [false, true].map((derived) => ({ ...step, derived, name: step.table + step.kind + derived })),
+);
 
-/** The person's own writes go through row security. Parents go before their children. */
+/** The person's own writes go through row security, and derived ones past it. */
 export function sendWrites(connection: Connection, at: Stamped, writes: Write[]): void {
-  for (const table of TABLE_NAMES) {
-    const ofTable = writes.filter((write) => write.table === table);
-    if (ofTable.length > 0) sendTable(connection, at, table, ofTable);
+  const groups: Record<string, Write[]> = {};
+  for (const write of writes)
+    (groups[write.table + kindOf(write) + write.derived] ??= []).push(write);
+  for (const { table, kind, derived, name } of ORDER) {
+    const group = groups[name];
+    if (!group) continue;
+    connection.restricted(!derived);
+    connection.send(STATEMENTS[table][kind], [
+      group.length,
+      at.householdId,
+      ...valuesFor(kind, group, at.stamp),
+    ]);
   }
   connection.restricted(false);
 }
