@@ -1,0 +1,80 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { expect, onTestFinished, test } from 'vitest';
+import { readSettings } from '../../backend/src/settings';
+import { call } from '../support/client';
+import { startTestServer } from '../support/server';
+import { createSurroundings } from '../support/surroundings';
+
+test('every missing or wrong setting is named', () => {
+  const env = {
+    DATABASE_URL: 'postgres:///x',
+    SMTP_URL: 'mail.example.com',
+    MAIL_FROM: 'a@example.com',
+    AUTH_SECRET: ' ',
+    PUBLIC_URL: 'https://example.com/',
+    PORT: '80',
+    HOST: '::',
+  };
+  expect(() => readSettings(env)).toThrow(
+    'SMTP_URL must start with smtp:// or smtps://. AUTH_SECRET is not set. PHOTO_DIR is not set.',
+  );
+  const mended = {
+    ...env,
+    SMTP_URL: 'smtp://mail.example.com',
+    AUTH_SECRET: 'secret',
+    PHOTO_DIR: 'photos',
+  };
+  expect(readSettings(mended)).toMatchObject({ publicUrl: 'https://example.com', port: 80 });
+});
+
+test('two servers can migrate together, and none starts without row security', async () => {
+  const beside = await createSurroundings();
+  onTestFinished(async () => void (await beside.dispose()));
+  for (const server of await Promise.all([
+    startTestServer({ beside }),
+    startTestServer({ beside }),
+  ])) {
+    const { status, headers } = await call(server, 'GET', '/health');
+    await server.stop();
+    expect([status, headers.get('X-Server-Time')]).toEqual([
+      200,
+      expect.stringMatching(/^\d{4}-.*Z$/),
+    ]);
+  }
+  await beside.database.sql('alter table notes disable row level security');
+  await expect(startTestServer({ beside })).rejects.toThrow('Row security does not protect notes.');
+});
+
+test('the browser build is served beside the API', async () => {
+  const webDir = await mkdtemp(join(tmpdir(), 'porchnote-web-'));
+  onTestFinished(() => rm(webDir, { recursive: true }));
+  const script = 'index-0123456789abcdef0123456789abcdef.js';
+  const files = {
+    'index.html': 'page',
+    'sw.js': 'worker',
+    [script]: 'plain',
+    [`${script}.gz`]: gzipSync('packed'),
+  };
+  for (const [name, content] of Object.entries(files)) await writeFile(join(webDir, name), content);
+  const server = await startTestServer({ webDir });
+  onTestFinished(server.stop);
+  const get = async (path: string) => {
+    const { status, body, headers } = await call(server, 'GET', path);
+    return status === 200 ? `${body}, ${headers.get('Cache-Control')}` : status;
+  };
+
+  for (const path of ['/', '/today', '/invite/secret-token'])
+    expect(await get(path)).toBe('page, no-cache');
+  expect(await get('/sw.js')).toBe('worker, no-cache');
+  expect(await get(`/${script}`)).toBe('packed, public, max-age=31536000, immutable');
+  expect([await get('/missing.js'), await get('/auth/nothing'), await get('/sync')]).toEqual([
+    404, 404, 401,
+  ]);
+  const { headers } = await call(server, 'GET', '/invite/secret-token');
+  expect(headers.get('Referrer-Policy')).toBe('no-referrer');
+  expect(headers.get('Content-Security-Policy')).toContain("script-src 'self';");
+  expect(server.logs.join()).not.toContain('secret-token');
+});
