@@ -9,6 +9,7 @@ export const common = {
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
+  formerMember: 'Former member',
   loading: 'Loading',
   more: 'More options',
   openSettings: 'Open settings',

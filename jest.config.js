@@ -1,0 +1,12 @@
+// The screens under React Native's own iOS and Android code, with stand-ins handed in.
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+    transformIgnorePatterns: [
+      'node_modules/(?!(.*react-native|.*expo|@react-navigation|@shopify|standard-navigation|uuid))',
+    ],
+  })),
+};
