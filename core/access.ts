@@ -1,6 +1,6 @@
 // Who may see and do what. The database's row security states the same rules a second time, on
 // purpose, and one table-driven test holds the two together.
-import type { AnyRow, Item, Membership, TableName } from './model';
+import type { AnyRow, Item, Membership, TableName, Visibility } from './model';
 import { TABLES, type RowReader } from './tables';
 
 export type Member = Pick<Membership, 'userId' | 'role' | 'status'>;
@@ -36,6 +36,11 @@ export function canWorkOn(member: Member, item: Sharing): boolean {
 /** Only someone who would then see the item can be given it. */
 export function canBeAssigned(member: Member, item: Sharing): boolean {
   return canSee(member, { ...item, assigneeIds: [member.userId] });
+}
+
+/** The item's visibility, widened just enough for it to be given to these people. */
+export function visibilityToAssign(members: readonly Member[], item: Sharing): Visibility {
+  return members.every((member) => canBeAssigned(member, item)) ? item.visibility : 'assignees';
 }
 
 export function canInvite(member: Member, role: 'copilot' | 'helper'): boolean {

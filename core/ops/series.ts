@@ -1,5 +1,5 @@
 // The two edits that hand days of a series to a new item, each as one atomic op.
-import { canBeAssigned, canSee } from '../access';
+import { canSee, visibilityToAssign } from '../access';
 import * as field from '../fields';
 import type { Day, Item, Occurrence } from '../model';
 import { anchorOf, nextDayOfPart, occurrenceOn, partHolding, partsOf, timingOf } from '../schedule';
@@ -90,15 +90,12 @@ export const seriesRules = {
       const source = managedItem(tx, occurrence.itemId);
       if (!occurrence.day) throw invalid('This item doesn’t repeat.');
       if (occurrence.status === 'done') throw invalid('This date is already done.');
-      const fits = assigneeIds.every((userId) => {
-        const member = tx.member(userId);
-        return member && canBeAssigned(member, source);
-      });
+      const assignees = assigneeIds.flatMap((userId) => tx.member(userId) ?? []);
       const item = createItem(tx, newId, {
         ...anchoredAt(tx, source, occurrence),
         recurrence: null,
         assigneeIds,
-        visibility: fits ? source.visibility : 'assignees',
+        visibility: visibilityToAssign(assignees, source),
       });
       carryContext(tx, source, item);
       carryTicks(tx, occurrence, item);

@@ -1,1 +1,169 @@
-export const editor = {};
+// The Item Editor, and handing one date of a series to someone else.
+export const editor = {
+  newTitle: (kind: string): string => `New ${kind.toLowerCase()}`,
+  editTitle: (kind: string): string => `Edit ${kind.toLowerCase()}`,
+  title: 'Title',
+  titleExamples: {
+    task: 'Pick up the prescription',
+    chore: 'Take the bins out',
+    project: 'Plan the birthday party',
+    event: 'Date night',
+    todo: 'Buy stamps',
+  },
+  description: 'Description',
+  descriptionExample: 'Where things are, who to ask, how you like it done',
+  details: 'Need to know',
+  none: 'None',
+  you: 'you',
+  me: (name: string): string => `${name} (you)`,
+  needsFixing: (parts: string): string => `Not saved yet. Check ${parts}.`,
+  parts: {
+    title: 'the title',
+    when: 'when it happens',
+    description: 'the description',
+    checklist: 'the checklist',
+    care: 'the caregiver info',
+    other: 'the marked fields',
+  },
+
+  when: {
+    heading: 'When',
+    date: 'Date',
+    time: 'Time',
+    starts: 'Starts',
+    ends: 'Ends',
+    lastDay: 'Last day',
+    severalDays: 'Several days',
+    allDay: 'With no time, it’s all day.',
+    nextDay: (day: string, time: string): string => `Ends the next day: ${day}, ${time}.`,
+    zone: (place: string, time: string): string =>
+      `Times are your household’s (${place}), where it is now ${time}.`,
+    needsEndTime: 'Choose the time that it ends.',
+  },
+
+  repeat: {
+    heading: 'Repeat',
+    choices: {
+      none: 'Never',
+      daily: 'Daily',
+      weekly: 'Weekly',
+      monthly: 'Monthly',
+      interval: 'Every few days',
+    },
+    weekdays: 'On these days',
+    monthDay: 'Day of the month',
+    shortMonths: 'In a shorter month it falls on the last day.',
+    interval: 'Days from one to the next',
+    upcoming: (days: readonly string[]): string => `${days.join(' · ')} …`,
+    needsWeekday: 'Choose at least one day.',
+    needsNumber: (most: number): string => `Enter a whole number from 1 to ${most}.`,
+  },
+
+  reminders: {
+    heading: 'Reminders',
+    upTo: (most: number): string => `Choose up to ${most}`,
+    goTo: (names: string): string => `They go to ${names}.`,
+    allDay: (time: string): string => `With no time set, they count from ${time}.`,
+  },
+
+  who: {
+    heading: 'Who',
+    assignees: 'Assigned to',
+    widenTitle: (name: string): string => `Let ${name} see this?`,
+    widenFromManagers: (name: string): string =>
+      `Only the owner and copilots can see it now. ${name} needs to see it to take it on.`,
+    widenFromPrivate: (names: string): string =>
+      `A private item can’t be assigned to someone else. If you share it, ${names} will see it.`,
+    widen: 'Share and assign',
+  },
+
+  sharing: {
+    heading: 'Who can see this',
+    onlyYou: 'Only you',
+    viewers: 'Also let them read it',
+    viewersHint: 'They can read everything on it, but can’t add notes or tick it off.',
+    creatorOnly: (name: string): string => `Only ${name}, who created it, can make it private.`,
+    narrowTitle: (names: string): string => `Take ${names} off this?`,
+    narrowMessage: 'Nobody can stay assigned to something that they can’t see.',
+    narrow: 'Take off',
+    newReadersTitle: (names: string): string => `Share this with ${names}?`,
+    newReaders: (names: string, what: string): string => `${names} will be able to read ${what}.`,
+    notes: (count: number): string =>
+      count === 1 ? 'the note on it' : `the ${count.toLocaleString()} notes on it`,
+    pinnedNotes: (count: number): string =>
+      count === 1 ? 'the pinned note' : `the ${count} pinned notes`,
+    briefing: 'the caregiver briefing',
+    share: 'Share and save',
+  },
+
+  filing: { heading: 'Sharing and filing', category: 'Category', folder: 'Folder' },
+
+  checklist: {
+    heading: 'Checklist',
+    add: 'Add an entry, or paste a list',
+    addTyped: 'Add this entry',
+    entry: (place: number): string => `Checklist entry ${place}`,
+    reorder: 'Reorder',
+    up: (text: string): string => `Move up: ${text}`,
+    down: (text: string): string => `Move down: ${text}`,
+    remove: (text: string): string => `Remove: ${text}`,
+    tooMany: (most: number): string => `A checklist holds up to ${most} entries.`,
+  },
+
+  photos: {
+    add: 'Add photos',
+    full: (most: number): string => `It holds up to ${most} photos. Remove one to add another.`,
+  },
+
+  care: {
+    heading: 'Caregiver info',
+    labels: { emergencyNote: 'Emergency', contactsNote: 'Contacts', routinesNote: 'Routines' },
+    examples: {
+      emergencyNote: 'Allergies, and what to do if something goes wrong',
+      contactsNote: 'Who to call, with their numbers',
+      routinesNote: 'Meals, bedtime, house rules',
+    },
+    more: 'People, contacts and routine steps are added from the event’s page.',
+    hidden:
+      'Only events show a caregiver briefing. This one is kept, hidden until this is an event again.',
+    unsaved: 'Only events have caregiver info. Make this an event again to save what you wrote.',
+    undated:
+      'Without a date, the briefing keeps its texts and routine. Its people, contacts and address are hidden until it has a date again.',
+  },
+
+  scope: {
+    title: 'Change which dates?',
+    onlyFuture: 'A single date can be moved or given to someone else. Other changes carry on.',
+    once: 'Only this date',
+    onceHint: (day: string): string => `${day} moves. The rest stay as they are.`,
+    coverHint: (day: string): string => `${day} becomes an item of its own.`,
+    future: 'This and all future dates',
+    futureHint: 'Earlier dates stay as they are.',
+    stillSeen: (names: string): string =>
+      `Earlier dates stay as they are, and ${names} can still see them.`,
+  },
+
+  removed: {
+    whileEditing: 'This item was removed. Saving keeps what’s written here as a new item.',
+    saveAsNew: 'Save as a new item',
+    title: 'This item isn’t here',
+    text: 'It was removed, or it is no longer shared with you.',
+  },
+
+  managersOnly: {
+    title: 'The owner and copilots add and edit items',
+    text: 'You can tick off what’s assigned to you. If something needs changing, leave them a note on it.',
+  },
+  goBack: 'Go back',
+
+  cover: {
+    title: 'Someone else covers this date',
+    who: 'Who covers it',
+    explain:
+      'This date becomes an item of its own, with a copy of the description, checklist, photos, pinned notes and any briefing. The other dates stay as they are.',
+    seenBy: (names: string): string => `${names} will see it.`,
+    needsSomeone: 'Choose who covers it.',
+    confirm: 'Hand over this date',
+    done: (names: string): string => `This date is now with ${names}.`,
+  },
+};
