@@ -1,0 +1,42 @@
+import type { ContactCard, Day, PersonCard } from '@porchnote/core/model';
+import { daysBetween } from '@porchnote/core/time';
+
+import { t } from '../../i18n';
+
+function wholeMonths(from: Day, to: Day): number {
+  const months = (day: Day): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
+  return months(to) - months(from) - Number(to.slice(8) < from.slice(8));
+}
+
+/** "5 days", "6 weeks", "14 months", "3 years" */
+export function describeSpan(from: Day, to: Day): string {
+  const days = daysBetween(from, to);
+  const months = wholeMonths(from, to);
+  if (days < 14) return t.care.days(days);
+  if (months < 3) return t.care.weeks(Math.floor(days / 7));
+  return months < 24 ? t.care.months(months) : t.care.years(Math.floor(months / 12));
+}
+
+/** "Eli, 3" or "Ada, 6 weeks". Someone who isn't born yet has no age. */
+export function nameAndAge({ name, birthDate }: PersonCard, today: Day): string {
+  if (!birthDate || birthDate > today) return name;
+  const years = Math.floor(wholeMonths(birthDate, today) / 12);
+  return t.care.nameAndAge(name, years < 2 ? describeSpan(birthDate, today) : String(years));
+}
+
+/** Their own words for it, or else the kind, unless the name says that already. */
+export function relationOf({ name, kind, relation }: ContactCard): string {
+  const words = relation.trim() || (kind === 'other' ? '' : t.care.contactKinds[kind]);
+  return words === name ? '' : words;
+}
+
+/** "Parent · (202) 555-0142" */
+export function describeContact(contact: ContactCard): string {
+  return [relationOf(contact), contact.phone].filter(Boolean).join(' · ');
+}
+
+export function describeAllergies({ name, allergies }: PersonCard): string {
+  return allergies.trim()
+    ? t.briefing.allergiesOf(name, allergies.trim())
+    : t.briefing.ifReaction(name);
+}
