@@ -14,7 +14,8 @@ export type StackParams = {
   Folder: { folderId: string };
   Categories: undefined;
   Templates: undefined;
-  Item: { itemId: string; day?: Day; noteId?: string };
+  /** `write` puts the cursor in the composer. */
+  Item: { itemId: string; day?: Day; noteId?: string; write?: boolean };
   ItemEditor:
     | {
         itemId?: string;

@@ -20,14 +20,16 @@ class Group {
   }
 }
 
+type GroupOf = (row: AnyRow) => string | null;
+
 class Index {
   readonly groups = new Map<string, Group>();
 
-  constructor(private readonly key: keyof AnyRow) {}
+  constructor(private readonly groupOf: GroupOf) {}
 
   move(id: string, before: AnyRow | undefined, after: AnyRow | undefined): void {
-    const from = before?.[this.key];
-    const to = after?.[this.key];
+    const from = before && this.groupOf(before);
+    const to = after && this.groupOf(after);
     if (from && from !== to) this.groups.get(from)?.write(id, undefined);
     if (!to) return;
     let group = this.groups.get(to);
@@ -52,15 +54,19 @@ export class RowStore implements RowReader {
     return this.table(table).rows.list as readonly Rows[T][];
   }
 
-  /** An index is built when it is first asked for. */
   find<T extends TableName>(table: T, key: LookupKey<T>, value: string): readonly Rows[T][] {
-    const { rows, indexes } = this.table(table);
-    let index = indexes.get(key);
-    if (!index) {
-      indexes.set(key, (index = new Index(key as keyof AnyRow)));
-      for (const row of rows.byId.values()) index.move(row.id, undefined, row);
-    }
-    return (index.groups.get(value)?.list ?? NONE) as readonly Rows[T][];
+    const { groups } = this.index(table, key, (row) => row[key as keyof AnyRow]);
+    return (groups.get(value)?.list ?? NONE) as readonly Rows[T][];
+  }
+
+  /** The rows that pass a test, kept up as they change. A name always stands for the same test. */
+  where<T extends TableName>(
+    table: T,
+    name: string,
+    passes: (row: Rows[T]) => boolean,
+  ): readonly Rows[T][] {
+    const { groups } = this.index(table, name, (row) => (passes(row as Rows[T]) ? name : null));
+    return (groups.get(name)?.list ?? NONE) as readonly Rows[T][];
   }
 
   /** Stores a row, or removes it when given none. */
@@ -70,6 +76,17 @@ export class RowStore implements RowReader {
     if (before === row) return;
     rows.write(id, row);
     for (const index of indexes.values()) index.move(id, before, row);
+  }
+
+  /** An index is built when it is first asked for. */
+  private index(table: TableName, name: string, groupOf: GroupOf): Index {
+    const { rows, indexes } = this.table(table);
+    let index = indexes.get(name);
+    if (!index) {
+      indexes.set(name, (index = new Index(groupOf)));
+      for (const row of rows.byId.values()) index.move(row.id, undefined, row);
+    }
+    return index;
   }
 
   private table(name: TableName): Table {

@@ -1,1 +1,96 @@
-export const notes = {};
+// Words for the thread, its composer and unread notes.
+import type { LogKind, REACTIONS } from '@porchnote/core/model';
+
+const count = (n: number, noun: string): string =>
+  `${n.toLocaleString()} ${noun}${n === 1 ? '' : 's'}`;
+
+export const notes = {
+  title: 'Notes',
+  add: 'Add a note',
+  you: 'you',
+  logKinds: {
+    meal: 'Meal',
+    sleep: 'Sleep',
+    toilet: 'Toilet',
+    medicine: 'Medicine',
+    mood: 'Mood',
+    incident: 'Incident',
+  } satisfies Record<LogKind, string>,
+
+  tally: (all: number, unread: number): string =>
+    unread > 0 ? `${count(all, 'note')}, ${unread.toLocaleString()} new` : count(all, 'note'),
+  unread: (unread: number): string => count(unread, 'new note'),
+  photos: (photos: number): string => count(photos, 'photo'),
+  on: (title: string): string => `on ${title}`,
+  mentionedYouOn: (title: string): string => `mentioned you on ${title}`,
+  moreItems: (items: number): string => `Show ${count(items, 'more item')}`,
+
+  empty: 'No notes yet. Whatever is written here stays with the job, for whoever picks it up.',
+  loading: 'Loading notes…',
+  cannotOpen: 'This device has no app that opens that.',
+  newLine: 'New',
+  latest: 'Latest note',
+  toTop: 'Back to the top',
+  edited: 'edited',
+  pinned: 'Pinned',
+  about: (day: string): string => `About ${day}`,
+  seenBy: (names: string): string => `Seen by ${names}`,
+  notSeenBy: (names: string): string => `Not seen yet by ${names}`,
+  showInThread: (more: number): string => `${count(more, 'more note')} from then`,
+
+  reactions: {
+    '👍': 'Thumbs up',
+    '❤️': 'Love',
+    '😂': 'Funny',
+    '🙏': 'Thank you',
+    '✅': 'Done',
+  } satisfies Record<(typeof REACTIONS)[number], string>,
+  reacted: (reaction: string, names: string): string => `${reaction} from ${names}`,
+
+  menu: {
+    open: (name: string): string => `React or see options for ${name}’s note`,
+    title: (name: string): string => `${name}’s note`,
+    pin: 'Pin to Need to know',
+    unpin: 'Unpin',
+    didPin: 'Pinned to Need to know',
+    didUnpin: 'Unpinned',
+    deleted: 'Note deleted',
+  },
+
+  composer: {
+    send: 'Send note',
+    addPhotos: 'Add photos',
+    enoughPhotos: (most: number): string => `A note holds up to ${most} photos.`,
+    audience: (names: string): string => `${names} will see this`,
+    nobodyElse: 'Only you will see this',
+    left: (left: number): string => `${left} left`,
+    tooLong: (extra: string): string => `${extra}. Shorten it, or send it as two notes.`,
+    mention: (name: string): string => `Mention ${name}`,
+    mentions: 'People to mention',
+    cannotSee: (names: string): string => `${names} can’t see this item, and won’t be told.`,
+    editing: 'Editing your note',
+    editLabel: 'Your note',
+    saveEdit: 'Save note',
+    cancelEdit: 'Stop editing',
+    emptyEdit: 'Write something, or delete the note from its menu.',
+    editedNoteGone: 'That note was deleted. You can send this as a new one.',
+    readOnly:
+      'You can read this. To add notes or tick things off, ask the owner or a copilot to assign it to you.',
+  },
+
+  activity: {
+    line: (name: string, deeds: string): string => `${name} ${deeds}`,
+    it: 'this',
+    completed: (what: string): string => `completed ${what}`,
+    reopened: (what: string): string => `reopened ${what}`,
+    movedStart: (from: string, to: string): string => `moved the start from ${from} to ${to}`,
+    moved: (from: string, to: string): string => `moved this from ${from} to ${to}`,
+    dated: (to: string): string => `set this for ${to}`,
+    undated: 'took the date off',
+    onDay: (deed: string, day: string): string => `${deed} on ${day}`,
+    assigned: (names: string): string => `assigned this to ${names}`,
+    unassigned: (names: string): string => `took ${names} off this`,
+    reassigned: (from: string, to: string): string => `handed this from ${from} to ${to}`,
+    described: 'changed the description',
+  },
+};
