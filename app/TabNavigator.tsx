@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { RestWhileHidden } from '../src/components/sync/RestWhileHidden';
 import { t } from '../src/i18n';
 import { TabBar, type IconName } from '../src/ui';
 import type { TabParams } from './routes';
@@ -20,10 +21,15 @@ const ICONS: Record<keyof TabParams, IconName> = {
 
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} icons={ICONS} />;
 
+const screenLayout = ({ children }: { children: ReactElement }) => (
+  <RestWhileHidden>{children}</RestWhileHidden>
+);
+
 export function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator
       tabBar={tabBar}
+      screenLayout={screenLayout}
       screenOptions={({ route }) => ({ headerShown: false, title: t.sync.pages[route.name] })}
     >
       <Tab.Screen name="Today" component={TodayScreen} />

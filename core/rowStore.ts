@@ -41,6 +41,14 @@ class Index {
 interface Table {
   rows: Group;
   indexes: Map<string, Index>;
+  /** For each feed, the rows written since it was last read, as they were before that. */
+  feeds: Map<string, AnyRow | undefined>[];
+}
+
+export interface RowMove<Row> {
+  id: string;
+  before: Row | undefined;
+  after: Row | undefined;
 }
 
 export class RowStore implements RowReader {
@@ -71,11 +79,30 @@ export class RowStore implements RowReader {
 
   /** Stores a row, or removes it when given none. */
   write<T extends TableName>(table: T, id: string, row: Rows[T] | undefined): void {
-    const { rows, indexes } = this.table(table);
+    const { rows, indexes, feeds } = this.table(table);
     const before = rows.byId.get(id);
     if (before === row) return;
     rows.write(id, row);
     for (const index of indexes.values()) index.move(id, before, row);
+    for (const feed of feeds) if (!feed.has(id)) feed.set(id, before);
+  }
+
+  /**
+   * Gives a function that returns a table's net changes since it was last called. A feed lasts as
+   * long as the store, so make one for each derived index, not for each screen.
+   */
+  feed<T extends TableName>(table: T): () => RowMove<Rows[T]>[] {
+    const written = new Map<string, Rows[T] | undefined>();
+    this.table(table).feeds.push(written);
+    return () => {
+      const moves = [...written].map(([id, before]) => ({
+        id,
+        before,
+        after: this.get(table, id),
+      }));
+      written.clear();
+      return moves.filter(({ before, after }) => before !== after);
+    };
   }
 
   /** An index is built when it is first asked for. */
@@ -90,6 +117,6 @@ export class RowStore implements RowReader {
   }
 
   private table(name: TableName): Table {
-    return (this.tables[name] ??= { rows: new Group(), indexes: new Map() });
+    return (this.tables[name] ??= { rows: new Group(), indexes: new Map(), feeds: [] });
   }
 }

@@ -2,7 +2,7 @@
 import type { Household, Membership, Rows, TableName } from '@porchnote/core/model';
 import type { RowStore } from '@porchnote/core/rowStore';
 import type { LookupKey } from '@porchnote/core/tables';
-import { useMemo, useSyncExternalStore } from 'react';
+import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import type { Replica } from '../lib/sync/replica';
@@ -10,6 +10,9 @@ import { required, useReplica, useSession } from './useSession';
 
 type Selector<V> = (rows: RowStore) => V;
 type Same<V> = (a: V, b: V) => boolean;
+
+/** Replaces the replica's own subscription for a part of the screen that may lag behind it. */
+export const RowsSubscription = createContext<((onChange: () => void) => () => void) | null>(null);
 
 /** Runs the selector once for each version of the rows. */
 function snapshots<V>({ rows, store }: Replica, select: Selector<V>, same: Same<V>): () => V {
@@ -27,7 +30,7 @@ function snapshots<V>({ rows, store }: Replica, select: Selector<V>, same: Same<
 export function useRows<V>(select: Selector<V>, same: Same<V> = Object.is): V {
   const replica = useReplica();
   const snapshot = useMemo(() => snapshots(replica, select, same), [replica, select, same]);
-  return useSyncExternalStore(replica.store.subscribe, snapshot);
+  return useSyncExternalStore(useContext(RowsSubscription) ?? replica.store.subscribe, snapshot);
 }
 
 /** For a selector that builds a new array or object out of rows. */

@@ -10,6 +10,8 @@ import { Touchable } from './Touchable';
 
 interface RowContent {
   title: string;
+  /** Drawn in place of the title's plain text, such as with its matching words marked. */
+  richTitle?: ReactNode;
   meta?: ReactNode;
   icon?: IconName;
   /** A colour for the thin bar before the title. */
@@ -73,7 +75,7 @@ export function ListRow(props: ListRowProps): ReactElement {
           struck={struck}
           numberOfLines={props.titleLines}
         >
-          {title}
+          {props.richTitle ?? title}
         </Text>
         {metaText ? <Text variant="meta">{metaText}</Text> : meta || null}
       </View>
