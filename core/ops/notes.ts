@@ -173,6 +173,14 @@ export const noteRules = {
     changeEverywhere(tx, note, { deletedAt: tx.context.now, deletedBy: tx.actor.userId });
   }),
 
+  /** Its author gave up on a photo that never arrived, so nobody need wait for it. */
+  withdrawPhoto: rule(byId, (tx, { id }) => {
+    const { note } = workableNote(tx, id);
+    if (note.authorId !== tx.actor.userId) throw forbidden('Only its author can edit a note.');
+    const photoCount = Math.max(0, note.photoCount - 1);
+    for (const each of [note, ...twinsOf(tx, note)]) tx.derive('notes', { ...each, photoCount });
+  }),
+
   /** Undo, for the person who deleted it. */
   restore: rule(byId, (tx, { id }) => {
     const note = tx.need('notes', id);

@@ -1,5 +1,6 @@
 import type { Accounts, Backend, Credentials } from './backend';
 import type { Clock, Connection, Tabs } from './device';
+import type { PhotoFiles, PhotoPicker } from './photos';
 import type { Secret, Storage } from './storage';
 
 /** All that an entry point hands to the app. */
@@ -8,6 +9,8 @@ export interface Ports {
   backendFor(credentials: Credentials): Backend;
   storage: Storage;
   secret: Secret;
+  photoPicker: PhotoPicker;
+  photoFilesOf(userId: string): PhotoFiles;
   clock: Clock;
   connection: Connection;
   tabs: Tabs;

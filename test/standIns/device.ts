@@ -8,10 +8,13 @@ import type { Ports } from '../../src/ports';
 import type { Clock } from '../../src/ports/device';
 import { TestClock } from './clock';
 import { TestNetwork, type ServerPorts } from './network';
+import { MemoryPhotoFiles, TestPhotoPicker } from './photos';
 import { MemorySecret, MemoryStorage, memoryTabs } from './storage';
 
 export class TestDevice {
   readonly storage = new MemoryStorage();
+  readonly photoFiles = new MemoryPhotoFiles();
+  readonly photoPicker = new TestPhotoPicker();
   readonly secret = new MemorySecret();
   readonly network = new TestNetwork();
   private readonly openTab = memoryTabs();
@@ -32,6 +35,8 @@ export class TestDevice {
       ...this.network.leadingTo(this.server.ports(this.clock)),
       storage: this.storage,
       secret: this.secret,
+      photoPicker: this.photoPicker,
+      photoFilesOf: (userId) => this.photoFiles.of(userId),
       clock: this.clock,
       connection: this.network,
       tabs: this.openTab(),

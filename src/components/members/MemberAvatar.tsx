@@ -1,19 +1,31 @@
 import type { Membership } from '@porchnote/core/model';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { useAll, useMember } from '../../hooks';
+import { usePhotoUri, usePhotoUris } from '../../hooks/usePhotos';
 import { nameOf } from '../../lib/format/people';
+import type { PhotoUri } from '../../lib/photos/album';
+import { portraitRef } from '../../lib/photos/names';
 import { Avatar, AvatarStack, type AvatarPerson } from '../../ui';
 
-function personOf(member: Membership | undefined): AvatarPerson {
-  return { name: nameOf(member), colourIndex: member?.colour };
+function personOf(member: Membership | undefined, uri: PhotoUri): AvatarPerson {
+  return { name: nameOf(member), colourIndex: member?.colour, source: uri ? { uri } : undefined };
 }
 
+const portraitOf = (member?: Membership) =>
+  member?.photoUrl ? portraitRef(member.photoUrl) : null;
+
 export function MemberAvatar({ userId, size }: { userId: string; size?: number }): ReactElement {
-  return <Avatar {...personOf(useMember(userId))} size={size} />;
+  const member = useMember(userId);
+  const uri = usePhotoUri(useMemo(() => portraitOf(member), [member]));
+  return <Avatar {...personOf(member, uri)} size={size} />;
 }
 
 export function MemberAvatars({ userIds }: { userIds: readonly string[] }): ReactElement {
-  const members = useAll('memberships').filter(({ userId }) => userIds.includes(userId));
-  return <AvatarStack people={members.map(personOf)} />;
+  const all = useAll('memberships');
+  // As text, so that a new list of the same people costs nothing.
+  const wanted = userIds.join();
+  const members = useMemo(() => all.filter(({ userId }) => wanted.includes(userId)), [all, wanted]);
+  const uris = usePhotoUris(useMemo(() => members.map(portraitOf), [members]));
+  return <AvatarStack people={members.map((member, index) => personOf(member, uris[index]))} />;
 }

@@ -15,6 +15,7 @@ import {
 import { t } from '../../i18n';
 import { describeMoment } from '../../lib/format/dates';
 import { Banner } from '../../ui';
+import { RefusedPhotosBanner } from '../photos/RefusedPhotosBanner';
 
 function OfflineBanner(): ReactElement {
   const serverDown = useStore(useSession().reachability.store) === 'serverDown';
@@ -43,6 +44,7 @@ export function SyncBanner(): ReactElement {
   return (
     <>
       {!online && <OfflineBanner />}
+      <RefusedPhotosBanner />
       {unsent > 0 && (
         <Banner
           tone="note"

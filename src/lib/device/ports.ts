@@ -6,6 +6,8 @@ import { serverPorts } from '../api/server';
 import { systemClock } from './clock';
 import { browserConnection, phoneConnection } from './connection';
 import { newId } from './ids';
+import { browserPhotoFiles, phonePhotoFiles } from './photoFiles';
+import { photoPicker } from './photoPicker';
 import { browserSecret, phoneSecret } from './secrets';
 import { browserStorage, phoneStorage } from './storage';
 import { browserTabs, singleTab } from './tabs';
@@ -18,6 +20,8 @@ export function devicePorts(address: string): Ports {
     ...serverPorts(serverUrl, systemClock),
     storage,
     secret: inBrowser ? browserSecret(storage) : phoneSecret(),
+    photoPicker,
+    photoFilesOf: inBrowser ? browserPhotoFiles : phonePhotoFiles,
     clock: systemClock,
     connection: inBrowser ? browserConnection() : phoneConnection(serverUrl),
     tabs: inBrowser ? browserTabs() : singleTab,

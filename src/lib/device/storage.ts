@@ -21,21 +21,30 @@ export function phoneStorage(): Storage {
   };
 }
 
-const STORE = 'entries';
+export const STORE = 'entries';
 
-export function browserStorage(): Storage {
+/** Gives the way to a database with one store, which is opened on first use. */
+export function browserDatabase(name: string): () => Promise<IDBPDatabase> {
   let connection: Promise<IDBPDatabase> | undefined;
-  const database = (): Promise<IDBPDatabase> =>
-    (connection ??= openDB('porchnote', 1, {
+  return () =>
+    (connection ??= openDB(name, 1, {
       upgrade: (created) => created.createObjectStore(STORE),
       // Safari closes the connection of a tab that has been in the background.
       terminated: () => (connection = undefined),
     }));
+}
+
+export async function keysFrom(database: IDBPDatabase, prefix: string): Promise<string[]> {
+  return (await database.getAllKeys(
+    STORE,
+    IDBKeyRange.bound(prefix, `${prefix}\uffff`),
+  )) as string[];
+}
+
+export function browserStorage(): Storage {
+  const database = browserDatabase('porchnote');
   return {
-    async keys(prefix) {
-      const range = IDBKeyRange.bound(prefix, `${prefix}\uffff`);
-      return (await (await database()).getAllKeys(STORE, range)) as string[];
-    },
+    keys: async (prefix) => keysFrom(await database(), prefix),
     async read(keys) {
       const { store } = (await database()).transaction(STORE);
       return Promise.all(keys.map(async (key) => (await store.get(key)) ?? null));
