@@ -25,3 +25,4 @@ await draw(glowing, 1024, 1400).toFile(path('adaptive-icon.png'));
 await draw(white, 1024, 1400).toFile(path('monochrome-icon.png'));
 await draw(glowing, 1024).toFile(path('splash-icon.png'));
 await draw(white, 96, 740).toFile(path('notification-icon.png'));
+await draw(glowing, 504).toFile(path('lamp.png'));

@@ -12,11 +12,18 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+interface CredentialsFormProps {
+  /** Whose password this is, for a form that has no field for the address. */
+  account?: string;
+  children: ReactNode;
+}
+
 /** Goes around an address and a password: a browser's password manager looks for a real form. */
-export function CredentialsForm({ children }: { children: ReactNode }): ReactNode {
+export function CredentialsForm({ account, children }: CredentialsFormProps): ReactNode {
   if (Platform.OS !== 'web') return children;
   return (
     <form noValidate style={{ display: 'contents' }} onSubmit={(event) => event.preventDefault()}>
+      {!!account && <input hidden readOnly autoComplete="username" value={account} />}
       {children}
     </form>
   );

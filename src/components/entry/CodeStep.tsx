@@ -1,0 +1,134 @@
+// Takes the e-mailed code. For a forgotten password the new one goes with it, in the same call.
+import { zodResolver } from '@hookform/resolvers/zod';
+import * as field from '@porchnote/core/fields';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { BackHandler, Platform } from 'react-native';
+import { z } from 'zod';
+
+import { useClient } from '../../hooks';
+import { useSubmit, useTask } from '../../hooks/useTask';
+import { t } from '../../i18n';
+import {
+  Button,
+  Card,
+  Column,
+  CredentialsForm,
+  FormField,
+  Row,
+  Screen,
+  showToast,
+  Text,
+} from '../../ui';
+import { INPUTS, onEnter } from './inputs';
+import { SubmitButton } from './SubmitButton';
+
+const words = t.entry.code;
+
+const codeOnly = z.object({ code: field.signInCode, password: z.string() });
+const withNewPassword = codeOnly.extend({ password: field.password });
+
+export interface SentCode {
+  email: string;
+  forgot: boolean;
+}
+
+/** The steps share one route, so Android's back button would otherwise close the app. */
+function useAndroidBack(onBack: () => void): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [onBack]);
+}
+
+export function CodeStep({
+  email,
+  forgot,
+  onBack,
+}: SentCode & { onBack: () => void }): ReactElement {
+  const client = useClient();
+  const form = useForm({
+    resolver: zodResolver(forgot ? withNewPassword : codeOnly),
+    defaultValues: { code: '', password: '' },
+  });
+  const submission = useSubmit(
+    form,
+    ({ code, password }) => client.signIn({ email, code, password: password || undefined }),
+    { wrong_code: 'code' },
+  );
+  useAndroidBack(onBack);
+
+  const afterCode = forgot ? () => form.setFocus('password') : submission.submit;
+  const onWholeCode = useEffectEvent(afterCode);
+  const typed = useWatch({ control: form.control, name: 'code' });
+  const wholeCode = field.signInCode.safeParse(typed).data;
+  useEffect(() => {
+    if (wholeCode) onWholeCode();
+  }, [wholeCode]);
+
+  const resending = useTask();
+  const resend = async (): Promise<void> => {
+    await client.ports.accounts.requestCode(email);
+    form.reset({ ...form.getValues(), code: '' });
+    showToast({ text: words.resent, key: 'code' });
+  };
+
+  return (
+    <Screen title={forgot ? words.resetTitle : words.title} onBack={onBack} testID="sign-in">
+      <Card>
+        <Column gap="none">
+          <Text tone="secondary">{words.sentTo}</Text>
+          <Text variant="header">{email}</Text>
+        </Column>
+        <CredentialsForm account={email}>
+          <FormField
+            {...INPUTS.code}
+            {...onEnter(afterCode, forgot ? 'next' : 'go')}
+            autoFocus
+            control={form.control}
+            name="code"
+            label={words.label}
+            hint={words.hint}
+            testID="sign-in-code"
+            style={{ fontSize: 24, letterSpacing: 6, textAlign: 'center' }}
+          />
+          {forgot && (
+            <FormField
+              {...INPUTS.newPassword}
+              {...onEnter(submission.submit)}
+              control={form.control}
+              name="password"
+              label={t.settings.password.next}
+              hint={t.settings.password.hint}
+              testID="sign-in-new-password"
+            />
+          )}
+        </CredentialsForm>
+        <SubmitButton
+          submission={submission}
+          label={forgot ? words.resetSubmit : words.submit}
+          testID="sign-in-verify"
+        />
+      </Card>
+      <Row wrap justify="center" gap="none">
+        <Button
+          variant="text"
+          label={words.resend}
+          testID="sign-in-resend"
+          loading={resending.busy}
+          onPress={() => resending.run(resend)}
+        />
+        <Button
+          variant="text"
+          label={words.changeAddress}
+          testID="sign-in-change-address"
+          onPress={onBack}
+        />
+      </Row>
+    </Screen>
+  );
+}
