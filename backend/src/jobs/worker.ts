@@ -25,6 +25,8 @@ export async function sweep(deps: Deps): Promise<void> {
 /** Passes on the queue's warnings and errors, without the jobs' payloads. */
 export function workerLogger(log: Logger): WorkerLogger {
   return new WorkerLogger(() => (level, message) => {
+    // It advises a connection for each job, but these jobs spend their time waiting for SMTP.
+    if (message.includes('maxPoolSize')) return;
     if (['error', 'warning'].includes(level)) log.warn(message.split('\n')[0]);
   });
 }

@@ -1,5 +1,5 @@
 // Writing any synced table: one statement for each table and kind of write, however many rows.
-import type { Instant, TableName } from '@porchnote/core/model';
+import type { Instant } from '@porchnote/core/model';
 import type { Write } from '@porchnote/core/ops/transaction';
 import { TABLE_NAMES } from '@porchnote/core/tables';
 import type { Connection } from '../db/database';
@@ -31,8 +31,7 @@ const STATEMENTS = perTable(({ name, columns, record }) => {
   };
 });
 
-const KEEPING = ['update', 'insert', 'upsert'] as const;
-type Kind = (typeof KEEPING)[number] | 'delete';
+type Kind = 'insert' | 'upsert' | 'update' | 'delete';
 
 /** A person's write is never an upsert, which would have to pass the insert policy as well. */
 function kindOf({ before, after, derived }: Write): Kind {
@@ -53,27 +52,26 @@ function valuesFor(kind: Kind, writes: Write[], stamp: Instant): unknown[] {
 }
 
 /** Parents are written before their children, and deleted after them. */
-const ORDER = [
-  ...TABLE_NAMES.flatMap((table) => KEEPING.map((kind) => ({ table, kind }))),
-  ...TABLE_NAMES.toReversed().map((table) => ({ table, kind: 'delete' as const })),
-].flatMap((step) =>
-  [false, true].map((derived) => ({ ...step, derived, name: step.table + step.kind + derived })),
-);
+function turnOf({ table, after }: Write): number {
+  const index = TABLE_NAMES.indexOf(table);
+  return after ? index : 2 * TABLE_NAMES.length - index;
+}
 
 /** The person's own writes go through row security, and derived ones past it. */
 export function sendWrites(connection: Connection, at: Stamped, writes: Write[]): void {
-  const groups: Record<string, Write[]> = {};
-  for (const write of writes)
-    (groups[write.table + kindOf(write) + write.derived] ??= []).push(write);
-  for (const { table, kind, derived, name } of ORDER) {
-    const group = groups[name];
-    if (!group) continue;
-    connection.restricted(!derived);
-    connection.send(STATEMENTS[table][kind], [
-      group.length,
-      at.householdId,
-      ...valuesFor(kind, group, at.stamp),
-    ]);
+  const groups = new Map<string, [Write, ...Write[]]>();
+  for (const write of writes) {
+    const name = write.table + kindOf(write) + write.derived;
+    const group = groups.get(name);
+    if (group) group.push(write);
+    else groups.set(name, [write]);
+  }
+  for (const group of [...groups.values()].sort(([a], [b]) => turnOf(a) - turnOf(b))) {
+    const [first] = group;
+    const kind = kindOf(first);
+    const values = [group.length, at.householdId, ...valuesFor(kind, group, at.stamp)];
+    connection.restricted(!first.derived);
+    connection.send(STATEMENTS[first.table][kind], values);
   }
   connection.restricted(false);
 }
