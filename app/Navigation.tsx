@@ -1,7 +1,7 @@
 // Keeps the open screens in step with who is signed in and whether they have a household.
 import { NavigationContainer, type DocumentTitleOptions } from '@react-navigation/native';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { useOptionalSession, useOptionalUser } from '../src/hooks';
 import { t } from '../src/i18n';
@@ -10,6 +10,7 @@ import { clearToasts, showToast } from '../src/ui';
 import { linkingFor, screensFor } from './links';
 import { RootStack } from './RootStack';
 import { rootNavigation, type StackParams } from './routes';
+import { useAlerts } from './useAlerts';
 
 const LINKING = { signedIn: linkingFor(true), signedOut: linkingFor(false) };
 const NEED_NO_HOUSEHOLD = ['AcceptInvite', 'Unsent'];
@@ -52,6 +53,7 @@ export function Navigation(): ReactElement {
   const signedIn = !!user?.displayName;
   const hasHousehold = !!user?.households.length;
   const shown = useRef({ signedIn, next: '' });
+  const [ready, setReady] = useState(false);
   useSyncToasts();
 
   const align = useCallback(() => {
@@ -68,6 +70,7 @@ export function Navigation(): ReactElement {
     }
   }, [signedIn, hasHousehold]);
   useEffect(align, [align]);
+  useAlerts(ready && signedIn);
 
   return (
     <NavigationContainer
@@ -78,6 +81,7 @@ export function Navigation(): ReactElement {
       onStateChange={align}
       onReady={() => {
         align();
+        setReady(true);
         hideSplash();
       }}
     >

@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 
-import { createClient } from '../src/auth/client';
+import { createClient, type Client } from '../src/auth/client';
 import { ClientProvider } from '../src/hooks';
 import type { Ports } from '../src/ports';
 import { UiProvider } from '../src/ui';
@@ -12,11 +12,12 @@ import { ErrorBoundary } from './Failures';
 import { Navigation } from './Navigation';
 
 /** The client starts here and not on mount, so the disk is read while React and the fonts load. */
-export function createApp(ports: Ports): ComponentType {
+export function createApp(ports: Ports, onClient?: (client: Client) => void): ComponentType {
   // The page's content security policy forbids the code that zod would otherwise generate.
   z.config({ jitless: true });
   void preventAutoHideAsync();
   const client = createClient(ports, EXTENSIONS);
+  onClient?.(client);
 
   return function App() {
     const started = useStore(client.store, (state) => state.started);

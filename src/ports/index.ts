@@ -1,6 +1,7 @@
 import type { Accounts, Backend, Credentials } from './backend';
 import type { Clock, Connection, Tabs } from './device';
 import type { PhotoFiles, PhotoPicker } from './photos';
+import type { PushGateway } from './push';
 import type { Secret, Storage } from './storage';
 
 /** All that an entry point hands to the app. */
@@ -14,5 +15,6 @@ export interface Ports {
   clock: Clock;
   connection: Connection;
   tabs: Tabs;
+  push: PushGateway;
   newId(): string;
 }

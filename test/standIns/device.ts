@@ -9,6 +9,7 @@ import type { Clock } from '../../src/ports/device';
 import { TestClock } from './clock';
 import { TestNetwork, type ServerPorts } from './network';
 import { MemoryPhotoFiles, TestPhotoPicker } from './photos';
+import { RecordingPush } from './push';
 import { MemorySecret, MemoryStorage, memoryTabs } from './storage';
 
 export class TestDevice {
@@ -17,12 +18,15 @@ export class TestDevice {
   readonly photoPicker = new TestPhotoPicker();
   readonly secret = new MemorySecret();
   readonly network = new TestNetwork();
+  readonly push: RecordingPush;
   private readonly openTab = memoryTabs();
 
   constructor(
     private readonly server: { ports(clock: Clock): ServerPorts },
     readonly clock = new TestClock(),
-  ) {}
+  ) {
+    this.push = new RecordingPush(clock);
+  }
 
   /** Leaves the device as if this person had signed in on it earlier. */
   holding(session: Session) {
@@ -40,6 +44,7 @@ export class TestDevice {
       clock: this.clock,
       connection: this.network,
       tabs: this.openTab(),
+      push: this.push,
       newId: () => randomUUID(),
     };
   }

@@ -8,6 +8,7 @@ import { browserConnection, phoneConnection } from './connection';
 import { newId } from './ids';
 import { browserPhotoFiles, phonePhotoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
+import { devicePush } from './push';
 import { browserSecret, phoneSecret } from './secrets';
 import { browserStorage, phoneStorage } from './storage';
 import { browserTabs, singleTab } from './tabs';
@@ -25,6 +26,7 @@ export function devicePorts(address: string): Ports {
     clock: systemClock,
     connection: inBrowser ? browserConnection() : phoneConnection(serverUrl),
     tabs: inBrowser ? browserTabs() : singleTab,
+    push: devicePush(),
     newId,
   };
 }
