@@ -33,7 +33,7 @@ test('N7: a photo is stored upright, resized and without its location, for those
   expect([width, exif, headers.get('Cache-Control')]).toEqual([
     1200,
     undefined,
-    'private, no-cache',
+    'private, no-store',
   ]);
   expect(
     (await sharp(await helper.ok('GET', `/attachments/${id}?size=thumb`)).metadata()).height,

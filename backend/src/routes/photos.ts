@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import * as field from '@porchnote/core/fields';
 import { Hono } from 'hono';
-import { etag } from 'hono/etag';
 import { z } from 'zod';
 import { parameters, photoBody } from '../middleware/input';
 import { signedIn } from '../middleware/signedIn';
@@ -15,8 +14,8 @@ const upload = z.object({
 const photo = z.object({ id: field.id, size: z.enum(['full', 'thumb']).default('full') });
 const portrait = photo.extend({ userId: field.id });
 
-/** A browser may keep a photo, but must ask before each use, so that lost access counts at once. */
-const JPEG_HEADERS = { 'Content-Type': 'image/jpeg', 'Cache-Control': 'private, no-cache' };
+/** The app keeps its own copies, and removes them when access ends. An HTTP cache would not. */
+const JPEG_HEADERS = { 'Content-Type': 'image/jpeg', 'Cache-Control': 'private, no-store' };
 
 export function photoRoutes(services: Services): Hono {
   const { photos } = services;
@@ -27,7 +26,7 @@ export function photoRoutes(services: Services): Hono {
         await photos.attach(c.get('caller').userId, parameters(c, upload), await photoBody(c)),
       ),
     )
-    .get('/attachments/:id', auth, etag(), async (c) => {
+    .get('/attachments/:id', auth, async (c) => {
       const { id, size } = parameters(c, photo);
       return c.body(
         await photos.readAttachment(c.get('caller').userId, id, size),
@@ -35,7 +34,7 @@ export function photoRoutes(services: Services): Hono {
         JPEG_HEADERS,
       );
     })
-    .get('/users/:userId/photos/:id', auth, etag(), async (c) => {
+    .get('/users/:userId/photos/:id', auth, async (c) => {
       const { userId, id, size } = parameters(c, portrait);
       return c.body(
         await photos.readPortrait(c.get('caller').userId, userId, id, size),

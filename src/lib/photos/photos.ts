@@ -9,7 +9,7 @@ import { t } from '../../i18n';
 import type { Stop } from '../../ports/device';
 import type { Original } from '../../ports/photos';
 import { SavedMap } from '../../store/savedMap';
-import { ignore, ReadableError } from '../errors';
+import { ReadableError } from '../errors';
 import type { RowChange } from '../sync/context';
 import { Job } from '../sync/job';
 import { Album } from './album';
