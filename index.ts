@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { createApp } from './app/createApp';
 import { NoServer } from './app/Failures';
+import { registerServiceWorker } from './app/serviceWorker';
 import { syncInBackground } from './src/lib/device/backgroundSync';
 import { devicePorts } from './src/lib/device/ports';
 
@@ -15,3 +16,5 @@ registerRootComponent(
     ? createApp(devicePorts(serverUrl), Platform.OS === 'web' ? undefined : syncInBackground)
     : NoServer,
 );
+
+if (Platform.OS === 'web') registerServiceWorker();

@@ -1,4 +1,4 @@
-// Draws every PNG in this folder from lamp.svg: node assets/render.mjs
+// Draws every PNG in this folder and in public/icons from lamp.svg: node assets/render.mjs
 import { Buffer } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
@@ -26,3 +26,12 @@ await draw(white, 1024, 1400).toFile(path('monochrome-icon.png'));
 await draw(glowing, 1024).toFile(path('splash-icon.png'));
 await draw(white, 96, 740).toFile(path('notification-icon.png'));
 await draw(glowing, 504).toFile(path('lamp.png'));
+
+const webIcon = (name, pixels, span) =>
+  draw(glowing, pixels, span)
+    .flatten(onGreen)
+    .toFile(path(`../public/icons/${name}.png`));
+
+await webIcon('192', 192);
+await webIcon('512', 512);
+await webIcon('maskable', 512, 1150);

@@ -45,6 +45,8 @@ export const sync = {
     emptyText: 'If something you write can’t be sent, it is kept here for you to copy.',
   },
 
+  release: { ready: 'A new version of Porchnote is ready.', reload: 'Reload' },
+
   crash: {
     title: 'Something went wrong',
     text: 'Your notes and unsent changes are safe on this device.',
