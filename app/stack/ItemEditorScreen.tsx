@@ -1,13 +1,32 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
-import { SyncBanner } from '../../src/components/sync/SyncBanner';
+import { ItemEditor } from '../../src/components/editor/ItemEditor';
+import { NothingToEdit } from '../../src/components/editor/NothingToEdit';
+import { useOpened } from '../../src/components/editor/useOpened';
+import { useTemplatePicks } from '../../src/hooks/useTemplatePicks';
 import { t } from '../../src/i18n';
-import { Screen } from '../../src/ui';
+import type { JobLink } from '../../src/lib/views/job';
+import type { ScreenProps } from '../routes';
 
-export function ItemEditorScreen(): ReactElement {
-  return (
-    <Screen title={t.sync.pages.ItemEditor} testID="item-editor" banner={<SyncBanner />}>
-      {null}
-    </Screen>
+export function ItemEditorScreen({ route, navigation }: ScreenProps<'ItemEditor'>): ReactElement {
+  const { itemId, templateId } = route.params ?? {};
+  const opened = useOpened(route.params ?? {});
+  const { markAdded } = useTemplatePicks();
+
+  useEffect(() => {
+    if (!itemId) navigation.setOptions({ title: t.editor.newTitle(t.sync.pages.Item) });
+  }, [navigation, itemId]);
+
+  function showItem(link: JobLink): void {
+    if (templateId) markAdded({ [templateId]: link.itemId });
+    const { routes, index } = navigation.getState();
+    if (itemId && routes[index - 1]?.name === 'Item') navigation.popTo('Item', link);
+    else navigation.replace('Item', link);
+  }
+
+  return opened ? (
+    <ItemEditor opened={opened} onSaved={showItem} />
+  ) : (
+    <NothingToEdit title={t.sync.pages.ItemEditor} />
   );
 }

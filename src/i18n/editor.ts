@@ -4,17 +4,17 @@ export const editor = {
   editTitle: (kind: string): string => `Edit ${kind.toLowerCase()}`,
   title: 'Title',
   titleExamples: {
-    task: 'Pick up the prescription',
-    chore: 'Take the bins out',
-    project: 'Plan the birthday party',
-    event: 'Date night',
-    todo: 'Buy stamps',
+    task: 'e.g. Pick up the prescription',
+    chore: 'e.g. Take the bins out',
+    project: 'e.g. Plan the birthday party',
+    event: 'e.g. Date night',
+    todo: 'e.g. Buy stamps',
   },
   description: 'Description',
   descriptionExample: 'Where things are, who to ask, how you like it done',
   details: 'Need to know',
   none: 'None',
-  you: 'you',
+  you: 'You',
   me: (name: string): string => `${name} (you)`,
   needsFixing: (parts: string): string => `Not saved yet. Check ${parts}.`,
   parts: {
@@ -22,8 +22,8 @@ export const editor = {
     when: 'when it happens',
     description: 'the description',
     checklist: 'the checklist',
+    nextEntry: 'the end of the checklist',
     care: 'the caregiver info',
-    other: 'the marked fields',
   },
 
   when: {
@@ -62,12 +62,12 @@ export const editor = {
   reminders: {
     heading: 'Reminders',
     upTo: (most: number): string => `Choose up to ${most}`,
-    goTo: (names: string): string => `They go to ${names}.`,
+    goTo: 'They go to everyone assigned, or else to whoever created it.',
     allDay: (time: string): string => `With no time set, they count from ${time}.`,
   },
 
   who: {
-    heading: 'Who',
+    heading: 'Who does it',
     assignees: 'Assigned to',
     widenTitle: (name: string): string => `Let ${name} see this?`,
     widenFromManagers: (name: string): string =>
@@ -96,7 +96,7 @@ export const editor = {
     share: 'Share and save',
   },
 
-  filing: { heading: 'Sharing and filing', category: 'Category', folder: 'Folder' },
+  filing: { heading: 'Where it’s filed', category: 'Category', folder: 'Folder' },
 
   checklist: {
     heading: 'Checklist',
@@ -133,7 +133,8 @@ export const editor = {
 
   scope: {
     title: 'Change which dates?',
-    onlyFuture: 'A single date can be moved or given to someone else. Other changes carry on.',
+    onlyFuture:
+      'These changes can’t be made to one date alone. A single date can only be moved, or given to someone else.',
     once: 'Only this date',
     onceHint: (day: string): string => `${day} moves. The rest stay as they are.`,
     coverHint: (day: string): string => `${day} becomes an item of its own.`,
@@ -146,8 +147,6 @@ export const editor = {
   removed: {
     whileEditing: 'This item was removed. Saving keeps what’s written here as a new item.',
     saveAsNew: 'Save as a new item',
-    title: 'This item isn’t here',
-    text: 'It was removed, or it is no longer shared with you.',
   },
 
   managersOnly: {

@@ -12,6 +12,7 @@ export { Counter, Field } from './Field';
 export { CredentialsForm, FieldRow } from './FormLayout';
 export { Icon, iconNamed, type IconName } from './Icon';
 export { Fab, IconButton } from './IconButton';
+export { Input } from './Input';
 export { Column, listPadding, Row } from './Layout';
 export { ListRow, type ListRowProps } from './ListRow';
 export { Logo } from './Logo';

@@ -1,0 +1,124 @@
+import { addDays, dayOf, timeOf } from '@porchnote/core/time';
+import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+
+import { useNow } from '../../hooks';
+import { useHere } from '../../hooks/useHere';
+import { t } from '../../i18n';
+import type { ItemForm } from '../../lib/editor/form';
+import { lastDayOf, withDay, withTime } from '../../lib/editor/when';
+import { formatClock, formatDay, formatTime } from '../../lib/format/dates';
+import { Caption, Card, Chip, ChipRow, DateField, FieldRow, Section, TimeField } from '../../ui';
+import { Unfolded } from './Fold';
+import { ReminderFold } from './ReminderFold';
+import { RepeatFold } from './RepeatFold';
+import { useItemField } from './useItemField';
+
+const words = t.editor.when;
+
+/** Says whose clock the times are on, when this device's shows another. */
+function ZoneNote(): ReactElement | null {
+  const { zone } = useHere();
+  const now = useNow();
+  const clockIn = (name: string): string => dayOf(now, name) + timeOf(now, name);
+  if (clockIn(zone) === clockIn(Intl.DateTimeFormat().resolvedOptions().timeZone)) return null;
+  const place = zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+  return (
+    <Caption icon="earth" tone="note" testID="item-zone">
+      {words.zone(place, formatTime(now, zone))}
+    </Caption>
+  );
+}
+
+export function WhenFields(): ReactElement {
+  const { today } = useHere();
+  const [kind] = useItemField('kind');
+  const [when, setWhen] = useItemField('when');
+  const errors = useFormState<ItemForm>({ name: 'when' }).errors.when;
+  const { day, time, endDay, endTime } = when;
+  const hasEnd = kind === 'event' && day !== '';
+  const severalDays = hasEnd && endDay !== '';
+
+  const endTimeField = hasEnd && time !== '' && (
+    <TimeField
+      label={words.ends}
+      testID="item-end-time"
+      value={endTime}
+      error={errors?.endTime?.message}
+      onChange={(value) => setWhen({ ...when, endTime: value })}
+    />
+  );
+
+  return (
+    <Section title={words.heading}>
+      <Card rows>
+        <Unfolded>
+          <ChipRow label={words.heading}>
+            {(['today', 'tomorrow'] as const).map((name, fromToday) => {
+              const shortcut = addDays(today, fromToday);
+              return (
+                <Chip
+                  key={name}
+                  label={t.schedule[name]}
+                  testID={`item-${name}`}
+                  selected={day === shortcut}
+                  onPress={() => setWhen(withDay(when, shortcut))}
+                />
+              );
+            })}
+            {hasEnd && (
+              <Chip
+                label={words.severalDays}
+                testID="item-several-days"
+                selected={severalDays}
+                onPress={() => setWhen({ ...when, endDay: severalDays ? '' : addDays(day, 1) })}
+              />
+            )}
+          </ChipRow>
+          <FieldRow>
+            <DateField
+              label={words.date}
+              testID="item-date"
+              value={day}
+              error={errors?.day?.message}
+              onChange={(value) => setWhen(withDay(when, value))}
+            />
+            <TimeField
+              label={kind === 'event' ? words.starts : words.time}
+              testID="item-time"
+              value={time}
+              onChange={(value) => setWhen(withTime(when, value, today))}
+            />
+          </FieldRow>
+          {(severalDays || endTimeField) && (
+            <FieldRow>
+              {severalDays && (
+                <DateField
+                  label={words.lastDay}
+                  testID="item-end-date"
+                  value={endDay}
+                  error={errors?.endDay?.message}
+                  onChange={(value) => setWhen({ ...when, endDay: value })}
+                />
+              )}
+              {endTimeField}
+            </FieldRow>
+          )}
+          {day !== '' && time === '' && (
+            <Caption icon="weather-sunny" testID="item-all-day">
+              {words.allDay}
+            </Caption>
+          )}
+          {hasEnd && !severalDays && lastDayOf(when) !== day && (
+            <Caption icon="weather-night" testID="item-next-day">
+              {words.nextDay(formatDay(lastDayOf(when), 'weekday'), formatClock(endTime))}
+            </Caption>
+          )}
+          <ZoneNote />
+        </Unfolded>
+        <RepeatFold />
+        {day !== '' && <ReminderFold />}
+      </Card>
+    </Section>
+  );
+}

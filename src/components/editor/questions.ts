@@ -1,0 +1,58 @@
+// What Save asks before it changes an item.
+import type { RowReader } from '@porchnote/core/tables';
+
+import { t } from '../../i18n';
+import type { Edit, Scope } from '../../lib/editor/changes';
+import { exposedBy, readerChanges, scopesFor, scopeToApply } from '../../lib/editor/reach';
+import { formatDay } from '../../lib/format/dates';
+import { namesOf } from '../../lib/format/people';
+import { choose, confirm, type ChoiceOption } from '../../ui';
+
+/** Which dates the edit is for, or null if the person goes back to the form. */
+export async function askScope(rows: RowReader, edit: Edit): Promise<Scope | null> {
+  const scopes = scopesFor(rows, edit);
+  if (scopes.includes('whole')) return 'whole';
+
+  const words = t.editor.scope;
+  const day = formatDay(edit.from.when.day, 'long');
+  const { lost } = readerChanges(rows, edit);
+  const staysSeen = lost.length > 0 && scopeToApply(rows, edit, 'future') === 'future';
+  const options: ChoiceOption<Scope>[] = [
+    { key: 'once', icon: 'calendar-today', label: words.once, hint: words.onceHint(day) },
+    { key: 'cover', icon: 'calendar-today', label: words.once, hint: words.coverHint(day) },
+    {
+      key: 'future',
+      icon: 'calendar-arrow-right',
+      label: words.future,
+      hint: staysSeen ? words.stillSeen(namesOf(lost)) : words.futureHint,
+    },
+  ];
+  const chosen = await choose({
+    title: words.title,
+    message: scopes.length === 1 ? words.onlyFuture : undefined,
+    options: options.filter(({ key }) => scopes.includes(key)),
+  });
+  return chosen && scopeToApply(rows, edit, chosen);
+}
+
+/** Names those who will now read notes or a briefing that were written without them in mind. */
+export async function confirmNewReaders(
+  rows: RowReader,
+  edit: Edit,
+  scope: Scope,
+): Promise<boolean> {
+  const words = t.editor.sharing;
+  const names = namesOf(readerChanges(rows, edit).gained);
+  const { notes, briefing } = exposedBy(rows, edit, scope);
+  const things = [
+    ...(notes > 0 ? [scope === 'whole' ? words.notes(notes) : words.pinnedNotes(notes)] : []),
+    ...(briefing ? [words.briefing] : []),
+  ];
+  if (!names || things.length === 0) return true;
+  return confirm({
+    title: words.newReadersTitle(names),
+    message: words.newReaders(names, t.schedule.list(things)),
+    confirmLabel: words.share,
+    cancelLabel: t.common.keepEditing,
+  });
+}

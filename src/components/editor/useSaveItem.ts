@@ -1,0 +1,42 @@
+import { useState } from 'react';
+
+import { useNewId, useReplica, useSend } from '../../hooks';
+import { useHere } from '../../hooks/useHere';
+import { creationChanges, editChanges, heldNow, type Edit } from '../../lib/editor/changes';
+import type { ItemForm } from '../../lib/editor/form';
+import { linkAfter } from '../../lib/editor/reach';
+import type { Job, JobLink } from '../../lib/views/job';
+import { askScope, confirmNewReaders } from './questions';
+
+/** What the editor opened on. It stays as it was, whatever arrives later. */
+export interface Opened {
+  /** Null for a new item. */
+  job: Job | null;
+  form: ItemForm;
+}
+
+/** Resolves to where the saved item is, or to null if the person went back to the form. */
+export function useSaveItem(
+  opened: Opened,
+): (to: ItemForm, addsPhotos: boolean) => Promise<JobLink | null> {
+  const replica = useReplica();
+  const send = useSend();
+  const { zone } = useHere();
+  const [newId] = useState(useNewId());
+
+  return async (to, addsPhotos) => {
+    const { rows } = replica;
+    // Notes load last, and the question about new readers counts them.
+    if (opened.job) await replica.loaded;
+    const job = opened.job && heldNow(rows, opened.job);
+    if (!job) {
+      await send(creationChanges(newId, to, zone));
+      return { itemId: newId };
+    }
+    const edit: Edit = { job, from: opened.form, to, addsPhotos, zone, newId };
+    const scope = await askScope(rows, edit);
+    if (!scope || !(await confirmNewReaders(rows, edit, scope))) return null;
+    await send(editChanges(rows, edit, scope));
+    return linkAfter(rows, edit, scope);
+  };
+}

@@ -1,0 +1,101 @@
+import type { Category } from '@porchnote/core/model';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
+
+import { useRow, useRows } from '../../hooks';
+import { useTemplatePicks } from '../../hooks/useTemplatePicks';
+import { t } from '../../i18n';
+import { templateGroups, type Stage, type Template } from '../../lib/editor/templates';
+import { sortedCategories } from '../../lib/views/filing';
+import { Badge, CardSlice, listPadding, ListRow, RoundCheck, SectionHeading, Text } from '../../ui';
+
+interface Line {
+  category: Category;
+  /** Null for the category's heading and its "Custom task". */
+  template: Template | null;
+  last: boolean;
+}
+
+function CategoryHead({ category, last }: Line): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionHeading title={category.name} />
+      <CardSlice first last={last}>
+        <ListRow
+          title={t.templates.custom}
+          label={t.templates.customIn(category.name)}
+          icon="plus"
+          tone="primary"
+          chevron
+          testID={`template-custom-${category.key ?? category.id}`}
+          onPress={() => navigation.navigate('ItemEditor', { categoryId: category.id })}
+        />
+      </CardSlice>
+    </>
+  );
+}
+
+function TemplateRow({ category, template, last }: Line & { template: Template }): ReactElement {
+  const navigation = useNavigation();
+  const { picked, added, toggle } = useTemplatePicks();
+  const { id, title, description } = template;
+  const isAdded = useRow('items', added[id])?.deletedAt === null;
+  return (
+    <CardSlice first={false} last={last}>
+      <ListRow
+        title={title}
+        meta={description}
+        label={isAdded ? [title, t.templates.added, description].join(', ') : undefined}
+        stripe={category.colour}
+        trailing={isAdded && <Badge text={t.templates.added} tone="primary" />}
+        control={
+          <RoundCheck
+            label={t.templates.pick(title)}
+            testID={`template-pick-${id}`}
+            checked={picked.includes(id)}
+            onChange={() => toggle(id)}
+          />
+        }
+        testID={`template-${id}`}
+        onPress={() => navigation.navigate('ItemEditor', { templateId: id })}
+      />
+    </CardSlice>
+  );
+}
+
+function renderLine({ item }: { item: Line }): ReactElement {
+  return item.template ? (
+    <TemplateRow {...item} template={item.template} />
+  ) : (
+    <CategoryHead {...item} />
+  );
+}
+
+export function TemplateList({ stage }: { stage: Stage | null }): ReactElement {
+  const categories = useRows(sortedCategories);
+  const lines = useMemo(
+    () =>
+      templateGroups(categories, stage).flatMap(({ category, templates }) =>
+        [null, ...templates].map((template, index): Line => ({
+          category,
+          template,
+          last: index === templates.length,
+        })),
+      ),
+    [categories, stage],
+  );
+  return (
+    <FlashList
+      // Another stage starts at the top.
+      key={stage}
+      data={lines}
+      renderItem={renderLine}
+      keyExtractor={({ category, template }) => template?.id ?? category.id}
+      getItemType={({ template }) => (template ? 'template' : 'category')}
+      ListHeaderComponent={<Text tone="secondary">{t.templates.intro}</Text>}
+      contentContainerStyle={listPadding}
+    />
+  );
+}

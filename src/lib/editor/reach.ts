@@ -1,0 +1,105 @@
+// What an edit reaches: which dates of a series, and which people.
+import { canSee, type Sharing } from '@porchnote/core/access';
+import type { Membership } from '@porchnote/core/model';
+import { anchorOf, nextDayOfPart, partsOf, SCHEDULE_FIELDS } from '@porchnote/core/schedule';
+import type { RowReader } from '@porchnote/core/tables';
+import { dayOf } from '@porchnote/core/time';
+
+import { hasBriefing } from '../views/briefing';
+import { linkTo, type JobLink } from '../views/job';
+import { editedDay, patchOf, savedItemId, type Edit, type Scope } from './changes';
+import { checklistChanged } from './checklist';
+import { onlyStartMoved } from './when';
+
+/** The edit's own additions and removals, on top of what the item says now. */
+function sharingAfter({ job: { item }, from, to }: Edit): Sharing {
+  const people = (key: 'assigneeIds' | 'sharedWithIds'): string[] => [
+    ...item[key].filter((id) => to[key].includes(id) || !from[key].includes(id)),
+    ...to[key].filter((id) => !from[key].includes(id)),
+  ];
+  return {
+    createdBy: item.createdBy,
+    visibility: to.visibility === from.visibility ? item.visibility : to.visibility,
+    assigneeIds: people('assigneeIds'),
+    sharedWithIds: people('sharedWithIds'),
+  };
+}
+
+export function readerChanges(
+  rows: RowReader,
+  edit: Edit,
+): Record<'gained' | 'lost', Membership[]> {
+  const { item } = edit.job;
+  const after = sharingAfter(edit);
+  const members = [...rows.find('memberships', 'householdId', item.householdId)].sort(
+    (a, b) => a.colour - b.colour,
+  );
+  return {
+    gained: members.filter((member) => canSee(member, after) && !canSee(member, item)),
+    lost: members.filter((member) => canSee(member, item) && !canSee(member, after)),
+  };
+}
+
+function startsItsSeries(rows: RowReader, edit: Edit): boolean {
+  const {
+    job: { item },
+    zone,
+  } = edit;
+  const anchor = anchorOf(item);
+  const first = anchor && nextDayOfPart(item, zone, dayOf(anchor, zone));
+  return partsOf(rows, item).length === 1 && first === editedDay(edit);
+}
+
+/** The ways that this edit can be saved. Only `['whole']` leaves nothing to ask. */
+export function scopesFor(rows: RowReader, edit: Edit): Scope[] {
+  const { job, from, to, zone } = edit;
+  const { before, ...patch } = patchOf(from, to, zone);
+  const changed = Object.keys(patch);
+  const contextChanged =
+    checklistChanged(from, to) || edit.addsPhotos || to.removedPhotoIds.length > 0;
+  const repeats = job.item.recurrence && from.when.repeat !== 'none';
+  if (!repeats || (changed.length === 0 && !contextChanged)) return ['whole'];
+
+  const { day, status } = job.occurrence;
+  const only = (keys: readonly string[]): boolean =>
+    Boolean(day) &&
+    status !== 'skipped' &&
+    !contextChanged &&
+    changed.every((key) => keys.includes(key));
+  if (only(SCHEDULE_FIELDS) && onlyStartMoved(to.kind, from.when, to.when, zone))
+    return ['once', 'future'];
+  return only(['assigneeIds']) && status === 'open' ? ['cover', 'future'] : ['future'];
+}
+
+/**
+ * A split at a series' first date would leave an empty part behind, still readable by those whom
+ * the edit shuts out. Then "all future dates" is made in place.
+ */
+export function scopeToApply(rows: RowReader, edit: Edit, chosen: Scope): Scope {
+  const shutsOut = chosen === 'future' && readerChanges(rows, edit).lost.length > 0;
+  return shutsOut && startsItsSeries(rows, edit) ? 'whole' : chosen;
+}
+
+/** What was written before and a new reader will find. A new item inherits only pinned notes. */
+export function exposedBy(
+  rows: RowReader,
+  { job, to }: Edit,
+  scope: Scope,
+): { notes: number; briefing: boolean } {
+  const notes = rows
+    .find('notes', 'itemId', job.item.id)
+    .filter((note) => !note.deletedAt && (scope === 'whole' || note.pinnedAt));
+  const info = rows.get('caregiverInfo', job.item.id);
+  return { notes: notes.length, briefing: Boolean(info && hasBriefing({ ...info, ...to.care })) };
+}
+
+/** Where the edited date is to be found, given the rows after the save. */
+export function linkAfter(rows: RowReader, edit: Edit, scope: Scope): JobLink {
+  const { job, from, to, zone } = edit;
+  const moved = 'startAt' in patchOf(from, to, zone);
+  if (scope === 'once' || (scope === 'whole' && !moved)) return linkTo(job);
+  const itemId = savedItemId(edit, scope);
+  const item = rows.get('items', itemId);
+  const day = item && nextDayOfPart(item, zone, moved ? to.when.day : editedDay(edit));
+  return day ? { itemId, day } : { itemId };
+}
