@@ -16,7 +16,8 @@ export function useBriefingStatus(job: Job): string | null {
     const info = briefingOf(rows, job.item);
     if (!info || isOccurrenceOver(job.item, job.occurrence, zone, now.getState())) return null;
     const words = t.briefing.onRow;
-    const readers = readersOf(rows, job, info);
+    const reads = rows.find('briefingReads', 'occurrenceId', job.occurrence.id);
+    const readers = readersOf(job.item, info, rows.all('memberships'), reads);
     const mine = readers.find(({ member }) => member.userId === me.userId);
     if (mine && (mine.state !== 'read' || !isManager(me))) return words.mine[mine.state];
     // A parent's own "Got it" must not pass for the sitter's.

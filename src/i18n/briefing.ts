@@ -65,6 +65,7 @@ export const briefing = {
     confirm: 'It wasn’t given',
     keep: 'Keep it',
     which: 'Which record is wrong?',
+    remove: (tick: string): string => `Remove the tick by ${tick}`,
   },
   double: {
     title: (count: number, text: string): string =>
@@ -99,6 +100,7 @@ export const briefing = {
       `${done} of ${all} ${all === 1 ? 'step' : 'steps'} done`,
     entries: (count: number): string => (count === 1 ? '1 log entry' : `${count} log entries`),
     incidents: (count: number): string => (count === 1 ? '1 incident' : `${count} incidents`),
+    medicine: 'Medicine',
     done: 'Done',
     notDone: 'Not done',
     notGiven: 'Not ticked as given',

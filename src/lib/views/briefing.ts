@@ -4,16 +4,18 @@ import { changedSections } from '@porchnote/core/briefing';
 import type {
   BriefingRead,
   CaregiverInfo,
+  ContactCard,
   Instant,
   Item,
   Membership,
   Occurrence,
   PersonCard,
 } from '@porchnote/core/model';
+import { CONTACT_KINDS } from '@porchnote/core/model';
 import type { RowStore } from '@porchnote/core/rowStore';
 import { finishOf, startOf, timingOf } from '@porchnote/core/schedule';
 import type { RowReader } from '@porchnote/core/tables';
-import { addDays, ascending, dayOf } from '@porchnote/core/time';
+import { addDays, addMs, ascending, dayOf, HOUR_MS } from '@porchnote/core/time';
 
 import type { Here } from '../format/dates';
 import type { Job } from './job';
@@ -63,14 +65,14 @@ export function caregiversOf(
 
 /** The caregivers, and anyone else who has confirmed the briefing as it stands. */
 export function readersOf(
-  rows: RowStore,
-  { item, occurrence }: Job,
+  item: Item,
   info: CaregiverInfo,
+  members: readonly Membership[],
+  reads: readonly BriefingRead[],
 ): Reader[] {
-  const members = rows.all('memberships').filter((member) => canSee(member, item));
   const caregivers = caregiversOf(item, info, members);
-  const reads = rows.find('briefingReads', 'occurrenceId', occurrence.id);
   return members
+    .filter((member) => canSee(member, item))
     .sort((a, b) => a.colour - b.colour)
     .map((member): Reader => {
       const read = reads.find(({ userId }) => userId === member.userId);
@@ -124,4 +126,32 @@ export function recentBriefedJobs(rows: RowStore, here: Here): Job[] {
       return recentJobsOf(item, rows.find('occurrences', 'itemId', itemId), here);
     })
     .sort((a, b) => ascending(startOf(a.occurrence) ?? '', startOf(b.occurrence) ?? ''));
+}
+
+export function byName(a: { name: string }, b: { name: string }): number {
+  return a.name.localeCompare(b.name);
+}
+
+/** Parents first, then the doctor and the rest. */
+export function orderContacts<C extends ContactCard>(contacts: readonly C[]): C[] {
+  return CONTACT_KINDS.flatMap((kind) => contacts.filter((contact) => contact.kind === kind));
+}
+
+/** Parents run late, so the briefing stays at hand past the event's end. */
+const RUNNING_LATE_MS = 6 * HOUR_MS;
+
+/** Whether one of the recent jobs is mine to look after now. */
+export function leadsToday(
+  rows: RowStore,
+  job: Job,
+  me: Membership,
+  zone: string,
+  now: Instant,
+): boolean {
+  const info = briefingOf(rows, job.item);
+  if (!info || hasEnded(job, zone, addMs(now, -RUNNING_LATE_MS))) return false;
+  return (
+    !isManager(me) ||
+    caregiversOf(job.item, info, rows.all('memberships')).some(({ userId }) => userId === me.userId)
+  );
 }

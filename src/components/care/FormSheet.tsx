@@ -1,0 +1,47 @@
+// A small form in a sheet. A failed save is explained beside its button, and loses nothing.
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+
+import { errorMessage } from '../../hooks';
+import { t } from '../../i18n';
+import { Button, Notice, Sheet } from '../../ui';
+
+interface FormSheetProps {
+  title: string;
+  testID: string;
+  dirty?: boolean;
+  saveLabel?: string;
+  onSave: () => Promise<unknown> | void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function FormSheet({
+  saveLabel = t.common.save,
+  onSave,
+  ...sheet
+}: FormSheetProps): ReactElement {
+  const [failure, setFailure] = useState<string>();
+  const saving = useRef(false);
+  const save = async (): Promise<void> => {
+    if (saving.current) return;
+    saving.current = true;
+    setFailure(undefined);
+    try {
+      await onSave();
+    } catch (error) {
+      setFailure(errorMessage(error));
+    }
+    saving.current = false;
+  };
+  return (
+    <Sheet
+      {...sheet}
+      footer={
+        <>
+          {!!failure && <Notice tone="alert" text={failure} testID={`${sheet.testID}-error`} />}
+          <Button label={saveLabel} testID={`${sheet.testID}-save`} onPress={save} />
+        </>
+      }
+    />
+  );
+}

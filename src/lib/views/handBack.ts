@@ -1,0 +1,42 @@
+// What happened during one occurrence of an event.
+import type { LogKind, Note, RoutineStep, StepTick } from '@porchnote/core/model';
+import { ascending } from '@porchnote/core/time';
+
+import { tickedSteps, type StepState } from './routine';
+
+export type LogEntry = Note & { logKind: LogKind };
+
+export interface HandBackSummary {
+  /** Given or not. */
+  medicine: StepState[];
+  done: StepState[];
+  notDone: StepState[];
+  stepsDone: number;
+  stepCount: number;
+  /** By when things happened, which may not be when they were written down. */
+  log: LogEntry[];
+  withPhotos: Note[];
+}
+
+/** A tick stays in the summary even if its step was later reworded or removed. */
+export function summarise(
+  steps: readonly RoutineStep[],
+  ticks: readonly StepTick[],
+  notes: readonly Note[],
+): HandBackSummary {
+  const ticked = tickedSteps(ticks);
+  const open = steps
+    .filter(({ id }) => !ticks.some(({ stepId }) => stepId === id))
+    .map((step): StepState => ({ step, ticks: [] }));
+  return {
+    medicine: [...ticked, ...open].filter(({ step }) => step.isMedicine),
+    done: ticked.filter(({ step }) => !step.isMedicine),
+    notDone: open.filter(({ step }) => !step.isMedicine),
+    stepsDone: ticked.length,
+    stepCount: ticked.length + open.length,
+    log: notes
+      .filter((note): note is LogEntry => note.logKind !== null)
+      .sort((a, b) => ascending(a.loggedAt ?? a.createdAt, b.loggedAt ?? b.createdAt)),
+    withPhotos: notes.filter(({ photoCount }) => photoCount > 0),
+  };
+}
