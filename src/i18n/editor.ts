@@ -112,6 +112,8 @@ export const editor = {
 
   photos: {
     add: 'Add photos',
+    notKept:
+      'Saved, but this device couldn’t keep the new photos. Free up some space and add them again.',
     full: (most: number): string => `It holds up to ${most} photos. Remove one to add another.`,
   },
 

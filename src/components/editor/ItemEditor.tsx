@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { LIMITS } from '@porchnote/core/limits';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch, type FieldErrors } from 'react-hook-form';
 
 import { errorMessage, useMe, useRows } from '../../hooks';
 import { useHere } from '../../hooks/useHere';
+import { useSessionPhotos } from '../../hooks/usePhotos';
 import { t } from '../../i18n';
 import { heldNow } from '../../lib/editor/changes';
 import { itemFormSchema, type ItemForm } from '../../lib/editor/form';
@@ -15,6 +16,7 @@ import { CareFields, KindNotice, UndatedNotice } from './CareFields';
 import { ChecklistFields } from './ChecklistFields';
 import { FilingFields } from './FilingFields';
 import { PeopleFields } from './PeopleFields';
+import { PhotoFields } from './PhotoFields';
 import { TitleFields } from './TitleFields';
 import { useSaveItem, type Opened } from './useSaveItem';
 import { WhenFields } from './WhenFields';
@@ -44,11 +46,19 @@ export function ItemEditor({ opened, onSaved }: ItemEditorProps): ReactElement {
   const removed = opened.job !== null && !item;
   const guard = useLeaveGuard(formState.isDirty);
   const saveItem = useSaveItem(opened);
+  const { preparing } = useSessionPhotos();
+  const [picking, setPicking] = useState<Promise<void>>();
 
-  const save = form.handleSubmit(async (values) => {
-    const link = await saveItem(values, false);
+  const submit = form.handleSubmit(async (values) => {
+    const link = await saveItem(values);
     if (link) guard.leave(() => onSaved(link));
   });
+
+  async function save(): Promise<void> {
+    // Photos that are still being resized belong to this save too.
+    if (preparing.getState() > 0) await picking;
+    await submit();
+  }
 
   return (
     <FormProvider {...form}>
@@ -88,6 +98,7 @@ export function ItemEditor({ opened, onSaved }: ItemEditorProps): ReactElement {
         </Section>
         <CareFields />
         <ChecklistFields />
+        <PhotoFields itemId={item?.id} onPicking={setPicking} />
         <FilingFields />
       </EditorFrame>
     </FormProvider>

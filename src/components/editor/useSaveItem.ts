@@ -2,10 +2,13 @@ import { useState } from 'react';
 
 import { useNewId, useReplica, useSend } from '../../hooks';
 import { useHere } from '../../hooks/useHere';
+import { useQueuePhotos } from '../../hooks/usePhotos';
+import { t } from '../../i18n';
 import { creationChanges, editChanges, heldNow, type Edit } from '../../lib/editor/changes';
 import type { ItemForm } from '../../lib/editor/form';
 import { linkAfter } from '../../lib/editor/reach';
 import type { Job, JobLink } from '../../lib/views/job';
+import { showToast } from '../../ui';
 import { askScope, confirmNewReaders } from './questions';
 
 /** What the editor opened on. It stays as it was, whatever arrives later. */
@@ -16,15 +19,14 @@ export interface Opened {
 }
 
 /** Resolves to where the saved item is, or to null if the person went back to the form. */
-export function useSaveItem(
-  opened: Opened,
-): (to: ItemForm, addsPhotos: boolean) => Promise<JobLink | null> {
+export function useSaveItem(opened: Opened): (to: ItemForm) => Promise<JobLink | null> {
   const replica = useReplica();
   const send = useSend();
+  const queuePhotos = useQueuePhotos();
   const { zone } = useHere();
   const [newId] = useState(useNewId());
 
-  return async (to, addsPhotos) => {
+  async function sendChanges(to: ItemForm): Promise<JobLink | null> {
     const { rows } = replica;
     // Notes load last, and the question about new readers counts them.
     if (opened.job) await replica.loaded;
@@ -33,10 +35,21 @@ export function useSaveItem(
       await send(creationChanges(newId, to, zone));
       return { itemId: newId };
     }
-    const edit: Edit = { job, from: opened.form, to, addsPhotos, zone, newId };
+    const edit: Edit = { job, from: opened.form, to, zone, newId };
     const scope = await askScope(rows, edit);
     if (!scope || !(await confirmNewReaders(rows, edit, scope))) return null;
     await send(editChanges(rows, edit, scope));
     return linkAfter(rows, edit, scope);
+  }
+
+  return async (to) => {
+    const link = await sendChanges(to);
+    if (link && to.photos.length > 0) {
+      // The item is saved by now, so a failure here must not bring the form back.
+      await queuePhotos(to.photos, { itemId: link.itemId, noteId: null }).catch(() =>
+        showToast({ text: t.editor.photos.notKept, sticky: true }),
+      );
+    }
+    return link;
   };
 }

@@ -21,7 +21,6 @@ export interface Edit {
   job: Job;
   from: ItemForm;
   to: ItemForm;
-  addsPhotos: boolean;
   zone: string;
   /** The id of the item that the edit makes, if it makes one. */
   newId: string;

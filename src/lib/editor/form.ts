@@ -9,6 +9,7 @@ import type { RowReader } from '@porchnote/core/tables';
 import { z } from 'zod';
 
 import { t } from '../../i18n';
+import type { PickedPhoto } from '../photos/names';
 import type { Job } from '../views/job';
 import { entriesOn, entriesToSave, type Entry } from './checklist';
 import { NO_DATE, whenOf, whenProblem, type When } from './when';
@@ -21,6 +22,7 @@ const fields = itemFields
     /** Typed into the add field, and not added yet. */
     nextEntry: z.string(),
     care: briefingFields.pick({ contactsNote: true, routinesNote: true, emergencyNote: true }),
+    photos: z.array(z.custom<PickedPhoto>()),
     removedPhotoIds: z.array(z.string()),
   });
 
@@ -65,6 +67,7 @@ function formWith(item: ItemFields | Item, texts?: Record<BriefingText, string>)
     checklist: [],
     nextEntry: '',
     care: { contactsNote, routinesNote, emergencyNote },
+    photos: [],
     removedPhotoIds: [],
   };
 }

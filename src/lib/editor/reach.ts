@@ -56,7 +56,7 @@ export function scopesFor(rows: RowReader, edit: Edit): Scope[] {
   const { before, ...patch } = patchOf(from, to, zone);
   const changed = Object.keys(patch);
   const contextChanged =
-    checklistChanged(from, to) || edit.addsPhotos || to.removedPhotoIds.length > 0;
+    checklistChanged(from, to) || to.photos.length + to.removedPhotoIds.length > 0;
   const repeats = job.item.recurrence && from.when.repeat !== 'none';
   if (!repeats || (changed.length === 0 && !contextChanged)) return ['whole'];
 

@@ -84,5 +84,8 @@ export function findJob(rows: RowReader, link: JobLink, zone: string, now: Insta
       return { item, occurrence: occurrenceOn(item, day, zone) };
     }
   }
+  // A series whose repeat was switched off ends in a one-off, which has no day to be named by.
+  const last = !day && !named.recurrence && rows.get('occurrences', occurrenceId(named, null));
+  if (last && last.status !== 'skipped') return { item: named, occurrence: last };
   return currentJob(rows, named, zone, now);
 }
