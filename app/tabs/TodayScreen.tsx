@@ -1,13 +1,33 @@
+import { isManager } from '@porchnote/core/access';
 import type { ReactElement } from 'react';
 
+import { AddButton } from '../../src/components/items/AddButton';
 import { SyncBanner } from '../../src/components/sync/SyncBanner';
+import { TodayList } from '../../src/components/today/TodayList';
+import { useHousehold, useMe, useSetting, useToday } from '../../src/hooks';
 import { t } from '../../src/i18n';
-import { TabScreen } from '../../src/ui';
+import { formatDay } from '../../src/lib/format/dates';
+import { Segments, TabScreen } from '../../src/ui';
+
+const SCOPES = [
+  { key: 'mine', label: t.today.mine },
+  { key: 'everyone', label: t.today.everyone },
+] as const;
 
 export function TodayScreen(): ReactElement {
+  const today = useToday();
+  const [scope, setScope] = useSetting<(typeof SCOPES)[number]['key']>('todayScope', 'everyone');
   return (
-    <TabScreen title={t.sync.pages.Today} testID="today" banner={<SyncBanner />}>
-      {null}
+    <TabScreen
+      eyebrow={useHousehold().name}
+      title={formatDay(today, 'long')}
+      testID="today"
+      scroll={false}
+      banner={<SyncBanner />}
+      toolbar={<Segments options={SCOPES} value={scope} onChange={setScope} testID="today-scope" />}
+      fab={isManager(useMe()) && <AddButton date={today} />}
+    >
+      <TodayList mine={scope === 'mine'} />
     </TabScreen>
   );
 }
