@@ -25,6 +25,7 @@ export function PhotoStrip({
   children,
 }: PhotoStripProps): ReactElement {
   const [openId, setOpenId] = useState<string | null>(null);
+  if (openId && !slides.some(({ id }) => id === openId)) setOpenId(null);
   const thumbnails = (
     <Row wrap={!scroll}>
       {slides.map((slide, index) => (
@@ -53,9 +54,7 @@ export function PhotoStrip({
       ) : (
         thumbnails
       )}
-      {openId && slides.some(({ id }) => id === openId) && (
-        <PhotoViewer slides={slides} firstId={openId} onClose={() => setOpenId(null)} />
-      )}
+      {openId && <PhotoViewer slides={slides} firstId={openId} onClose={() => setOpenId(null)} />}
     </>
   );
 }

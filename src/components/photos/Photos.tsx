@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
-import { usePlacedPhotos } from '../../hooks/usePhotos';
+import { usePlacedPhotos, useSessionPhotos } from '../../hooks/usePhotos';
 import type { PhotoPlace } from '../../lib/photos/places';
 import { PhotoStrip } from './PhotoStrip';
 import { placedSlide } from './slides';
@@ -27,7 +28,13 @@ export function Photos({
   const all = useMemo(() => photos.map(placedSlide), [photos]);
   const withdraw = useWithdraw();
   const slides = all.filter(({ id }) => !hiddenIds?.includes(id));
-  const coming = Math.max(0, expected - all.length);
+  // The note counts a photo that was taken back until the server has been asked about it.
+  const withdrawn = useStore(
+    useSessionPhotos().queue.saved.store,
+    (queue) =>
+      Object.values(queue).filter((each) => each.withdrawn && each.noteId === noteId).length,
+  );
+  const coming = Math.max(0, expected - all.length - withdrawn);
   if (slides.length + coming === 0) return null;
   return (
     <PhotoStrip

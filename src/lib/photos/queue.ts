@@ -125,7 +125,11 @@ export class PhotoQueue {
     }
     await this.change(id, { stage: 'tried' });
     const asSent = this.saved.get(id);
-    const onProgress = (fraction: number): void => this.progress.setState({ id, fraction }, true);
+    let ended = false;
+    // Reports are throttled, so the last one may come after a failure.
+    const onProgress = (fraction: number): void => {
+      if (!ended) this.progress.setState({ id, fraction }, true);
+    };
     try {
       await reachability.watch(backend.uploadPhoto({ id, itemId, noteId, jpeg, onProgress }));
       await this.change(id, { stage: 'sent' });
@@ -138,6 +142,7 @@ export class PhotoQueue {
       }
       return false;
     } finally {
+      ended = true;
       this.progress.setState(null, true);
     }
   }
