@@ -17,8 +17,6 @@ export const alerts = {
       count === 1 ? `New note on ${item}` : `${count} new notes on ${item}`,
     mention: (author: string, item: string): string => `${author} mentioned you on ${item}`,
     line: (author: string, text: string): string => `${author}: ${text}`,
-    photos: (count: number): string => (count === 1 ? 'Sent a photo' : `Sent ${count} photos`),
-    logged: 'Added to the log',
   },
   incident: (author: string, item: string): string => `${author} logged an incident on ${item}`,
   briefingChanged: (item: string): string => `The briefing for ${item} changed`,
@@ -30,7 +28,6 @@ export const alerts = {
   open: 'Open',
 
   device: {
-    title: 'This device',
     ask: 'Get reminders on this device',
     turnOn: 'Turn on',
     on: 'Reminders are on for this device',

@@ -1,6 +1,7 @@
 // A person's reminders and open jobs in one household, filed by day. After the first reading only
 // the items that changed are filed again, so planning never walks the whole household for a tap.
 import type { Day, Item, Reminder } from '@porchnote/core/model';
+import type { RowStore } from '@porchnote/core/rowStore';
 import { daySpan, startOf, timingOf } from '@porchnote/core/schedule';
 import { addDays, dayOf } from '@porchnote/core/time';
 
@@ -36,51 +37,63 @@ function fallsTo({ assigneeIds, createdBy }: Item, userId: string): boolean {
   return assigneeIds.length > 0 ? assigneeIds.includes(userId) : createdBy === userId;
 }
 
-/** What the filing depends on, apart from the rows. */
-function basisOf({ household, prefs, now }: Scene): string {
-  return [household.timeZone, dayOf(now, household.timeZone), !!prefs.digestTime].join();
+/** Gives the items that changed, or whose occurrences or reminders did, since it was last called. */
+function itemFeed(rows: RowStore): () => Set<string> {
+  const items = rows.feed('items');
+  const occurrences = rows.feed('occurrences');
+  const reminders = rows.feed('reminders');
+  return () => {
+    const ids = new Set(items().map(({ id }) => id));
+    for (const { before, after } of [...occurrences(), ...reminders()]) {
+      for (const row of [before, after]) if (row) ids.add(row.itemId);
+    }
+    return ids;
+  };
 }
 
 export class Agenda {
   /** By the UTC day of `fireAt`. */
-  readonly reminders = new DayIndex<Reminder>();
+  reminders = new DayIndex<Reminder>();
   /** By each of `digestDays` that they fall on. */
-  readonly jobs = new DayIndex<Job>();
-  readonly digestDays: Day[];
-  private readonly basis: string;
+  jobs = new DayIndex<Job>();
+  digestDays: Day[] = [];
+  /** What the filing depends on, apart from the rows. */
+  private basis = '';
+  private changedItems: (() => Set<string>) | undefined;
 
-  constructor(private readonly scene: Scene) {
+  update(scene: Scene): void {
     const { rows, household, prefs, now } = scene;
+    const changed = (this.changedItems ??= itemFeed(rows))();
     const today = dayOf(now, household.timeZone);
     const length = prefs.digestTime ? DIGEST_DAYS : 0;
+    const basis = [household.timeZone, today, length].join();
+    if (basis === this.basis) return changed.forEach((itemId) => this.refile(scene, itemId));
+
+    this.basis = basis;
     this.digestDays = Array.from({ length }, (_, index) => addDays(today, index));
-    this.basis = basisOf(scene);
-    for (const item of rows.all('items')) this.file(item);
+    this.reminders = new DayIndex();
+    this.jobs = new DayIndex();
+    for (const item of rows.all('items')) this.file(scene, item);
   }
 
-  suits(scene: Scene): boolean {
-    return basisOf(scene) === this.basis;
-  }
-
-  refile(itemId: string): void {
+  private refile(scene: Scene, itemId: string): void {
     this.reminders.remove(itemId);
     this.jobs.remove(itemId);
-    const item = this.scene.rows.get('items', itemId);
-    if (item) this.file(item);
+    const item = scene.rows.get('items', itemId);
+    if (item) this.file(scene, item);
   }
 
-  private file(item: Item): void {
-    if (item.deletedAt || !fallsTo(item, this.scene.me.userId)) return;
-    for (const reminder of this.scene.rows.find('reminders', 'itemId', item.id)) {
+  private file(scene: Scene, item: Item): void {
+    if (item.deletedAt || !fallsTo(item, scene.me.userId)) return;
+    for (const reminder of scene.rows.find('reminders', 'itemId', item.id)) {
       this.reminders.add(reminder.fireAt.slice(0, 10), item.id, reminder);
     }
     const [today] = this.digestDays;
-    if (today) this.fileJobs(item, addDays(today, -1), addDays(today, DIGEST_DAYS + 1));
+    if (today) this.fileJobs(scene, item, addDays(today, -1), addDays(today, DIGEST_DAYS + 1));
   }
 
   /** `from` and `until` are wide enough for any zone, and spare most occurrences the conversion. */
-  private fileJobs(item: Item, from: Day, until: Day): void {
-    const { rows, household } = this.scene;
+  private fileJobs({ rows, household }: Scene, item: Item, from: Day, until: Day): void {
     const zone = household.timeZone;
     for (const occurrence of rows.find('occurrences', 'itemId', item.id)) {
       const start = occurrence.status === 'open' && startOf(occurrence);

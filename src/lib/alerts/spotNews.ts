@@ -21,7 +21,7 @@ export interface News {
 
 type Spotted = Omit<News, 'heardAt'>;
 
-/** When each item that this device has only just been given was last known not to be there. */
+/** For each item that came to the device in this pull, the time before which its notes are old. */
 export type Gained = ReadonlyMap<string, Instant>;
 
 const BRIEFING_SOURCES = ['caregiverInfo', 'carePeople', 'careContacts', 'homes'];

@@ -6,6 +6,7 @@ import { ascending } from '@porchnote/core/time';
 import { t } from '../../i18n';
 import type { Destination } from '../../ports/push';
 import { formatTime } from '../format/dates';
+import { previewOf } from '../format/notes';
 import { nameOf } from '../format/people';
 import { isUnread } from '../views/notes';
 import { doubleDoses } from '../views/routine';
@@ -39,10 +40,6 @@ function atNote({ id, itemId, day }: Note): Destination {
   return { screen: 'Item', params: { ...onDay(itemId, day), noteId: id } };
 }
 
-function gistOf({ body, photoCount }: Note): string {
-  return body || (photoCount > 0 ? t.alerts.notes.photos(photoCount) : t.alerts.notes.logged);
-}
-
 function stillUnread({ rows, me }: Scene, noteIds: string[]): Note[] {
   return noteIds
     .flatMap((id) => rows.get('notes', id) ?? [])
@@ -61,7 +58,7 @@ const notes: Teller = (scene, item, noteIds) => {
     title: mention
       ? t.alerts.notes.mention(author, item.title)
       : t.alerts.notes.title(unread.length, item.title),
-    body: mention ? gistOf(quoted) : t.alerts.notes.line(author, gistOf(quoted)),
+    body: mention ? previewOf(quoted) : t.alerts.notes.line(author, previewOf(quoted)),
     opens: atNote(mention ?? first),
     subjects: unread.map(({ id }) => id),
   };
@@ -71,7 +68,7 @@ const incident: Teller = (scene, item, subjects) => {
   const [note] = stillUnread(scene, subjects);
   if (!note) return null;
   const title = t.alerts.incident(nameIn(scene, note.authorId), item.title);
-  return { title, body: gistOf(note), opens: atNote(note), subjects };
+  return { title, body: previewOf(note), opens: atNote(note), subjects };
 };
 
 const briefing: Teller = ({ rows, me, household, now }, item, subjects) => {

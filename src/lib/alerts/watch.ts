@@ -1,11 +1,11 @@
-// Follows one household for the alerts: which items changed, and what news each pull brought.
+// Follows one household for the alerts: what is coming up, and what news each pull brought.
 import type { Instant } from '@porchnote/core/model';
-import { toInstant } from '@porchnote/core/time';
+import { earlier, toInstant } from '@porchnote/core/time';
 
 import type { Session } from '../../auth/session';
 import type { Stop } from '../../ports/device';
 import type { Pulled } from '../sync/context';
-import type { Replica, ReplicaState } from '../sync/replica';
+import type { Replica } from '../sync/replica';
 import { Agenda } from './agenda';
 import { NewsDesk } from './newsDesk';
 import type { Scene, Wanted } from './plan';
@@ -14,11 +14,8 @@ import { spotNews } from './spotNews';
 
 export class HouseholdWatch {
   readonly desk: NewsDesk;
-  private agenda: Agenda | undefined;
-  private readonly pulledItems = new Set<string>();
-  /** Looked at every time: an op that the server overrules leaves the view without a trace. */
-  private readonly editedItems = new Set<string>();
-  private readonly gainedItems = new Map<string, Instant>();
+  private readonly agenda = new Agenda();
+  private readonly gained = new Map<string, Instant>();
   private syncedBefore: Instant | null = null;
   private readonly subscriptions: Stop[];
 
@@ -28,14 +25,11 @@ export class HouseholdWatch {
     private readonly onChange: (hasNews: boolean) => void,
   ) {
     this.desk = new NewsDesk(session.shelves.cache.within(`news/${replica.id}`));
-    this.noteEdits(replica.store.getState());
     this.subscriptions = [
       session.pulled.listen((pulled) => pulled.householdId === replica.id && this.hear(pulled)),
       replica.store.subscribe((state, before) => {
         this.syncedBefore = before.syncedAt;
-        if (state.version === before.version) return;
-        this.noteEdits(state);
-        onChange(false);
+        if (state.version !== before.version) onChange(false);
       }),
     ];
   }
@@ -53,9 +47,7 @@ export class HouseholdWatch {
 
   /** The digests, and reminders until `most` lie ahead. */
   timed(scene: Scene, most: number): Wanted[] {
-    if (!this.agenda?.suits(scene)) this.agenda = new Agenda(scene);
-    for (const id of [...this.pulledItems, ...this.editedItems]) this.agenda.refile(id);
-    this.pulledItems.clear();
+    this.agenda.update(scene);
     return [...wantedReminders(scene, this.agenda, most), ...wantedDigests(scene, this.agenda)];
   }
 
@@ -63,22 +55,16 @@ export class HouseholdWatch {
     for (const unsubscribe of this.subscriptions) unsubscribe();
   }
 
-  private noteEdits({ pendingIds }: ReplicaState): void {
-    for (const id of pendingIds) if (this.replica.rows.get('items', id)) this.editedItems.add(id);
-  }
-
   private hear({ changes, fresh }: Pulled): void {
     const scene = this.scene(toInstant(this.session.ports.clock.now()));
-    if (fresh || !scene) return void (this.agenda = undefined);
+    if (fresh || !scene) return;
     for (const { table, before, after } of changes) {
-      const row = after ?? before;
-      if (!row) continue;
-      if (table === 'items') this.pulledItems.add(row.id);
-      if (table === 'items' && !before) this.gainedItems.set(row.id, this.syncedBefore ?? '');
-      if (table !== 'occurrences' && table !== 'reminders') continue;
-      for (const side of [before, after]) if (side) this.pulledItems.add(side.itemId);
+      if (table !== 'items' || before || !after) continue;
+      this.gained.set(after.id, earlier(after.updatedAt, this.syncedBefore ?? scene.now));
     }
-    const news = spotNews(scene, changes, this.gainedItems);
+    const news = spotNews(scene, changes, this.gained);
+    const wasLastPage = this.replica.store.getState().syncedAt !== this.syncedBefore;
+    if (wasLastPage) this.gained.clear();
     this.desk.add(news);
     if (news.length > 0) this.onChange(true);
   }
