@@ -79,7 +79,7 @@ export const inviteRequest = z.object({
   role: z.enum(['copilot', 'helper']),
 });
 
-export interface InvitePreview extends Pick<Invite, 'role' | 'status' | 'email'> {
+export interface InvitePreview extends Pick<Invite, 'householdId' | 'role' | 'status' | 'email'> {
   householdName: string;
   invitedByName: string;
 }

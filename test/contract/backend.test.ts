@@ -132,6 +132,7 @@ describe.each([
       email: request.email,
       role: 'copilot',
       status: 'pending',
+      householdId,
       householdName: 'Home',
       invitedByName: 'Maya',
     });

@@ -18,6 +18,7 @@ test('an invite is previewed, accepted under any address, and used once', async 
     email: 'gran@example.com',
     role: 'copilot',
     status: 'pending',
+    householdId: owner.householdId,
     householdName: '<b>Home</b> & co',
     invitedByName: 'Maya',
   });

@@ -17,7 +17,7 @@ export function fixedUserAccounts(server: MemoryServer): Accounts {
         });
         const householdName = data.rows.get('households', householdId)!.name;
         const invitedByName = server.people.get(invitedBy)?.displayName ?? '';
-        return { role, status, email, householdName, invitedByName };
+        return { householdId, role, status, email, householdName, invitedByName };
       }),
     declineInvite: (token) =>
       reply(() => {

@@ -46,7 +46,8 @@ function requireInviter(tx: Transaction, role: Invite['role']): void {
 
 function previewOf(tx: Transaction, { role, status, email, invitedBy }: Invite): InvitePreview {
   const invitedByName = tx.member(invitedBy)?.displayName ?? '';
-  return { role, status, email, householdName: tx.household.name, invitedByName };
+  const { householdId, name: householdName } = tx.household;
+  return { householdId, role, status, email, householdName, invitedByName };
 }
 
 type Draft = Pick<Invite, 'id' | 'email' | 'role' | 'createdAt'>;
