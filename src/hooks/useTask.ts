@@ -26,20 +26,6 @@ export function useTask(): Task {
   return { busy, run };
 }
 
-/** Which field each of the server's error codes is about. */
-type Blame<Values extends FieldValues> = Record<string, FieldPath<Values>>;
-
-/** Puts a refusal beside the field that caused it, and says whether there was one. */
-export function blameField<Values extends FieldValues, Output>(
-  form: UseFormReturn<Values, unknown, Output>,
-  error: unknown,
-  blame: Blame<Values>,
-): boolean {
-  const name = error instanceof ApiError ? blame[error.code] : undefined;
-  if (name) form.setError(name, { message: errorMessage(error) }, { shouldFocus: true });
-  return !!name;
-}
-
 export interface Submission {
   busy: boolean;
   /** Why the last try failed, when no one field is to blame. */
@@ -47,10 +33,11 @@ export interface Submission {
   submit: () => void;
 }
 
+/** `blame` names the field that each of the server's error codes is about. */
 export function useSubmit<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   work: (values: Output) => Promise<unknown>,
-  blame: Blame<Values> = {},
+  blame: Record<string, FieldPath<Values>> = {},
 ): Submission {
   const { busy, run } = useTask();
   const [failure, setFailure] = useState<string>();
@@ -59,7 +46,9 @@ export function useSubmit<Values extends FieldValues, Output>(
     try {
       await form.handleSubmit(work)();
     } catch (error) {
-      if (!blameField(form, error, blame)) setFailure(errorMessage(error));
+      const field = error instanceof ApiError && blame[error.code];
+      if (field) form.setError(field, { message: errorMessage(error) }, { shouldFocus: true });
+      else setFailure(errorMessage(error));
     }
   };
   return { busy, failure, submit: () => void run(attempt) };

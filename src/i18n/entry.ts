@@ -49,7 +49,7 @@ export const entry = {
     text: 'Start a household for your family, or join one that you were invited to.',
     addTitle: 'Add a household',
     start: 'Start a household',
-    namePlaceholder: 'Home, The Parkers, Grandma’s',
+    nameHint: 'Such as “The Parkers”. People you invite will see it.',
     create: 'Create household',
     join: 'Were you invited?',
     link: 'Invitation link',

@@ -12,7 +12,6 @@ export const members = {
   you: (name: string): string => `${name} (you)`,
   joined: (day: string): string => `Joined ${day}`,
   needsConnection: 'Inviting people and changing members need a connection.',
-  offline: 'This needs a connection. Try again when you’re back online.',
   aloneTitle: 'Bring in your village',
   aloneText: 'Invite a partner as your copilot, and grandparents or sitters as helpers.',
 

@@ -8,6 +8,7 @@ export const settings = {
   householdDetails: 'Household settings',
   householdHint: 'Name, time zone, leaving',
   households: 'Your households',
+  addHint: 'Start another, or join by invitation',
   switched: (name: string): string => `Now showing ${name}.`,
   account: 'Account',
   version: (version: string): string => `Porchnote ${version}`,
@@ -21,7 +22,6 @@ export const settings = {
   },
 
   password: {
-    isSet: 'Change',
     notSet: 'Not set',
     setTitle: 'Set a password',
     changeTitle: 'Change password',
@@ -30,7 +30,7 @@ export const settings = {
     noCurrent: 'Enter your current password.',
     next: 'New password',
     hint: `At least ${LIMITS.passwordMin} characters. Your other devices will be signed out.`,
-    codeSent: (email: string): string => `We sent a 6-digit code to ${email}.`,
+    save: 'Save password',
     saved: 'Your password is saved.',
   },
 
@@ -38,7 +38,7 @@ export const settings = {
     label: 'Time zone',
     hint: 'Everyone sees times on this clock, wherever they are.',
     search: 'Search by city or country',
-    now: (time: string): string => `${time} now`,
+    now: (city: string, time: string): string => `${city}, where it’s ${time}`,
     noMatchTitle: 'No time zone found',
     noMatchText: 'Try your country, or the nearest big city.',
     changeTitle: (city: string): string => `Switch to ${city} time?`,
@@ -85,7 +85,7 @@ export const settings = {
     title: 'Delete your account?',
     message:
       'Your name, photo, e-mail address and private items will be deleted, and you’ll leave every household. Your notes on shared items stay, under “Former member”. This can’t be undone.',
-    ownerTitle: (households: string): string => `You still own ${households}`,
+    ownerTitle: (household: string): string => `You still own ${household}`,
     ownerMessage:
       'First make a copilot the owner, or delete the household. Then you can delete your account.',
     handOver: 'Hand over to a copilot',

@@ -23,7 +23,7 @@ export function CredentialsForm({ account, children }: CredentialsFormProps): Re
   if (Platform.OS !== 'web') return children;
   return (
     <form noValidate style={{ display: 'contents' }} onSubmit={(event) => event.preventDefault()}>
-      {!!account && <input hidden readOnly autoComplete="username" value={account} />}
+      {!!account && <input type="email" hidden readOnly autoComplete="username" value={account} />}
       {children}
     </form>
   );

@@ -33,7 +33,7 @@ export interface SentCode {
   forgot: boolean;
 }
 
-/** The steps share one route, so Android's back button would otherwise close the app. */
+/** The steps share one route, so Android's back button would otherwise leave them all. */
 function useAndroidBack(onBack: () => void): void {
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -57,7 +57,10 @@ export function CodeStep({
   });
   const submission = useSubmit(
     form,
-    ({ code, password }) => client.signIn({ email, code, password: password || undefined }),
+    async ({ code, password }) => {
+      await client.signIn({ email, code, password: password || undefined });
+      if (forgot) showToast({ text: t.settings.password.saved });
+    },
     { wrong_code: 'code' },
   );
   useAndroidBack(onBack);
@@ -122,12 +125,14 @@ export function CodeStep({
           loading={resending.busy}
           onPress={() => resending.run(resend)}
         />
-        <Button
-          variant="text"
-          label={words.changeAddress}
-          testID="sign-in-change-address"
-          onPress={onBack}
-        />
+        {!client.session && (
+          <Button
+            variant="text"
+            label={words.changeAddress}
+            testID="sign-in-change-address"
+            onPress={onBack}
+          />
+        )}
       </Row>
     </Screen>
   );

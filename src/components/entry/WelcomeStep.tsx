@@ -3,14 +3,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { displayName } from '@porchnote/core/api';
 import * as field from '@porchnote/core/fields';
 import { LIMITS } from '@porchnote/core/limits';
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useSession, useUser } from '../../hooks';
+import { useSetProfilePhoto } from '../../hooks/usePhotos';
 import { useSubmit } from '../../hooks/useTask';
 import { t } from '../../i18n';
 import { Button, Card, Column, CredentialsForm, FormField, Screen, Text } from '../../ui';
+import { PortraitField, type PortraitChoice } from '../settings/PortraitField';
 import { INPUTS, onEnter } from './inputs';
 import { Greeting } from './Porch';
 import { SubmitButton } from './SubmitButton';
@@ -32,7 +34,12 @@ export function WelcomeStep({ onStartOver }: { onStartOver: () => void }): React
     resolver: zodResolver(newcomer),
     defaultValues: { displayName: '', password: '' },
   });
+  const name = useWatch({ control: form.control, name: 'displayName' });
+  const [portrait, setPortrait] = useState<PortraitChoice>();
+  const setProfilePhoto = useSetProfilePhoto();
   const submission = useSubmit(form, async ({ password, ...profile }) => {
+    if (portrait !== undefined) await setProfilePhoto(portrait);
+    setPortrait(undefined);
     if (password) await session.backend.setPassword({ password });
     // The name goes last, since having one is what ends this step.
     session.setUser(await session.backend.updateProfile(profile));
@@ -42,6 +49,12 @@ export function WelcomeStep({ onStartOver }: { onStartOver: () => void }): React
     <Screen testID="welcome">
       <Greeting title={words.title} text={words.text} />
       <Card>
+        <PortraitField
+          name={name.trim() || email}
+          colourIndex={0}
+          value={portrait}
+          onChange={setPortrait}
+        />
         <CredentialsForm account={email}>
           <FormField
             {...INPUTS.name}
