@@ -84,13 +84,14 @@ export function useQueuePhotos(): (
   return useCallback((photos, place) => queue.add(replica, photos, place), [queue, replica]);
 }
 
+type PhotosUpdate = readonly PickedPhoto[] | ((held: PickedPhoto[]) => readonly PickedPhoto[]);
+
 /** Photos on something that is still being written, kept through restarts. */
-export function useDraftPhotos(
-  key: string,
-): [PickedPhoto[], (photos: readonly PickedPhoto[]) => void] {
+export function useDraftPhotos(key: string): [PickedPhoto[], (update: PhotosUpdate) => void] {
   const { drafts } = useSessionPhotos();
   const write = useCallback(
-    (photos: readonly PickedPhoto[]) => {
+    (update: PhotosUpdate) => {
+      const photos = typeof update === 'function' ? update(drafts.get(key) ?? []) : update;
       const kept = photos.map(({ id, file }) => ({ id, file }));
       drafts.set(key, kept.length > 0 ? kept : undefined).catch(showFailure);
     },
