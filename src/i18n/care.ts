@@ -27,7 +27,7 @@ export const care = {
     list: 'People and pets in your care',
     add: 'Add a person or pet',
     name: 'Name',
-    isPet: 'This is a pet',
+    person: 'Person',
     pet: 'Pet',
     birthDate: 'Birth date (optional)',
     allergies: 'Allergies',
@@ -61,7 +61,7 @@ export const care = {
     address: 'Home address',
     add: 'Add the home address',
     hint: 'As a caregiver would say it on an emergency call. It is the same in every briefing.',
-    leaveOut: 'Leave the address out',
+    include: 'Include the home address',
   },
 
   editor: {
@@ -81,6 +81,7 @@ export const care = {
     undated:
       'This event has no date, so it can’t carry people, contacts or the address: they stay up to date only until an event is over. The texts and steps work without one.',
     addDate: 'Give it a date',
+    pasteHere: 'Type or paste a message',
     over: 'This event is over, so it keeps the people, contacts and address as they were then.',
     repeats: 'This briefing is for every upcoming date of the event.',
 
@@ -110,7 +111,6 @@ export const care = {
     canReply: (names: string): string => `${names} can read it and reply.`,
     canRead: (names: string): string => `${names} can read it, but not reply.`,
     you: 'You',
-    noHelpers: 'To brief a sitter or a grandparent, invite them first.',
     invite: 'Invite a helper',
     newReaders: (names: string, notes: number): string =>
       notes === 0

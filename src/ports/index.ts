@@ -1,6 +1,7 @@
 import type { Accounts, Backend, Credentials } from './backend';
 import type { Clock, Connection, Tabs } from './device';
 import type { PhotoFiles, PhotoPicker } from './photos';
+import type { Printer } from './printer';
 import type { PushGateway } from './push';
 import type { Secret, Storage } from './storage';
 
@@ -16,5 +17,6 @@ export interface Ports {
   connection: Connection;
   tabs: Tabs;
   push: PushGateway;
+  printer: Printer;
   newId(): string;
 }

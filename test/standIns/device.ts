@@ -19,6 +19,7 @@ export class TestDevice {
   readonly secret = new MemorySecret();
   readonly network = new TestNetwork();
   readonly push: RecordingPush;
+  readonly printed: string[] = [];
   private readonly openTab = memoryTabs();
 
   constructor(
@@ -45,6 +46,7 @@ export class TestDevice {
       connection: this.network,
       tabs: this.openTab(),
       push: this.push,
+      printer: { print: async (html) => void this.printed.push(html) },
       newId: () => randomUUID(),
     };
   }

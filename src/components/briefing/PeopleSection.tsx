@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useToday } from '../../hooks';
 import { t } from '../../i18n';
-import { nameAndAge } from '../../lib/format/care';
-import { hasAllergyNotes } from '../../lib/views/briefing';
+import { allergyLine, nameAndAge } from '../../lib/format/care';
 import { space, useTheme } from '../../theme';
 import { Badge, Card, Row, Text } from '../../ui';
 import { ReadingSection, Written, type SectionProps } from './parts';
@@ -14,7 +13,8 @@ import { useReadingSize } from './readingSize';
 function Person({ person, index }: { person: PersonCard; index: number }): ReactElement {
   const variant = useReadingSize();
   const { tint } = useTheme().person(index % 2 === 0 ? 1 : 3);
-  const allergies = person.allergies.trim();
+  const allergies = allergyLine(person);
+  const known = person.allergies.trim() !== '';
   return (
     <Card testID={`person-${person.id}`} style={[styles.card, { backgroundColor: tint }]}>
       <Row justify="space-between">
@@ -23,16 +23,14 @@ function Person({ person, index }: { person: PersonCard; index: number }): React
         </Text>
         {person.isPet && <Badge tone="bare" icon="paw" text={t.care.person.pet} />}
       </Row>
-      {!!allergies && (
+      {known && (
         <Text variant={variant} weight="medium" tone="alert">
-          {t.briefing.allergies(allergies)}
+          {allergies}
         </Text>
       )}
       <Written label={t.care.person.conditions} text={person.conditions} />
       <Written label={t.care.person.helps} text={person.helps} />
-      {!hasAllergyNotes(person) && !person.isPet && (
-        <Text variant="meta">{t.briefing.allergiesUnknown}</Text>
-      )}
+      {!known && !!allergies && <Text variant="meta">{allergies}</Text>}
     </Card>
   );
 }

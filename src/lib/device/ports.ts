@@ -8,6 +8,7 @@ import { browserConnection, phoneConnection } from './connection';
 import { newId } from './ids';
 import { browserPhotoFiles, phonePhotoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
+import { browserPrinter, phonePrinter } from './printer';
 import { devicePush } from './push';
 import { browserSecret, phoneSecret } from './secrets';
 import { browserStorage, phoneStorage } from './storage';
@@ -27,6 +28,7 @@ export function devicePorts(address: string): Ports {
     connection: inBrowser ? browserConnection() : phoneConnection(serverUrl),
     tabs: inBrowser ? browserTabs() : singleTab,
     push: devicePush(),
+    printer: inBrowser ? browserPrinter : phonePrinter,
     newId,
   };
 }

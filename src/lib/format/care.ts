@@ -40,3 +40,9 @@ export function describeAllergies({ name, allergies }: PersonCard): string {
     ? t.briefing.allergiesOf(name, allergies.trim())
     : t.briefing.ifReaction(name);
 }
+
+/** An empty field is never taken to mean that there are no allergies. */
+export function allergyLine({ allergies, allergyPlan, isPet }: PersonCard): string {
+  if (allergies.trim()) return t.briefing.allergies(allergies.trim());
+  return isPet || allergyPlan.trim() ? '' : t.briefing.allergiesUnknown;
+}
