@@ -11,6 +11,7 @@ globalThis.WebSocket ??= WebSocket;
 export function realWorld() {
   const server = serverForFile();
   return {
+    server,
     ports: (clock) => serverPorts(server.url, clock),
     signUp: async (name) => (await signUp(server, name)).session,
     inviteToken: (email) => server.mailbox.inviteToken(email),
