@@ -1,13 +1,98 @@
-import type { ReactElement } from 'react';
+// One job's page: what is needed to do it, and the thread about it.
+import { canWorkOn } from '@porchnote/core/access';
+import { seriesKey } from '@porchnote/core/ids';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 
+import { Details } from '../../src/components/detail/Details';
+import { ItemActions } from '../../src/components/detail/ItemActions';
+import { JobHead } from '../../src/components/detail/JobHead';
+import { RemovedItem } from '../../src/components/detail/RemovedItem';
+import { Composer } from '../../src/components/notes/Composer';
+import { NoteMenu } from '../../src/components/notes/NoteMenu';
+import { Thread, type PageRow } from '../../src/components/notes/Thread';
 import { SyncBanner } from '../../src/components/sync/SyncBanner';
+import { useMe } from '../../src/hooks';
+import { useJob } from '../../src/hooks/useJob';
+import { useListScroll } from '../../src/hooks/useListScroll';
 import { t } from '../../src/i18n';
-import { Screen } from '../../src/ui';
+import type { Job } from '../../src/lib/views/job';
+import { Caption, Screen } from '../../src/ui';
+import type { ScreenProps } from '../routes';
 
-export function ItemScreen(): ReactElement {
+/** A sheet that is closing, or a screen sliding in, would take the focus back. */
+const FOCUS_AFTER_MS = 80;
+
+export function ItemScreen(screen: ScreenProps<'Item'>): ReactElement {
+  const { params } = screen.route;
+  const job = useJob(params);
+  const [series, setSeries] = useState(job && seriesKey(job.item));
+  if (job && !series) setSeries(seriesKey(job.item));
+  if (job) return <JobPage job={job} {...screen} />;
   return (
     <Screen title={t.sync.pages.Item} testID="item" banner={<SyncBanner />}>
-      {null}
+      <RemovedItem series={series ?? params.itemId} wasHere={series !== null} />
+    </Screen>
+  );
+}
+
+function JobPage({ job, route, navigation }: ScreenProps<'Item'> & { job: Job }): ReactElement {
+  const { item } = job;
+  const { day, noteId, write } = route.params;
+  const writes = canWorkOn(useMe(), item);
+  const scroll = useListScroll<PageRow>();
+  const input = useRef<TextInput>(null);
+  const [menuFor, setMenuFor] = useState<string | null>(null);
+
+  useEffect(() => navigation.setOptions({ title: item.title }), [navigation, item.title]);
+  useEffect(() => {
+    if (!write) return;
+    const timer = setTimeout(() => {
+      input.current?.focus();
+      navigation.setParams({ write: undefined });
+    }, FOCUS_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [navigation, write]);
+
+  return (
+    <Screen
+      title={t.items.kinds[item.kind]}
+      testID="item"
+      scroll={false}
+      banner={<SyncBanner />}
+      actions={<ItemActions job={job} />}
+      footer={
+        writes ? (
+          <Composer job={job} inputRef={input} onSending={(id) => scroll.show(id, 'bottom')} />
+        ) : (
+          <Caption icon="eye-outline" testID="note-read-only">
+            {t.notes.composer.readOnly}
+          </Caption>
+        )
+      }
+    >
+      <Thread
+        item={item}
+        scroll={scroll}
+        noteId={noteId}
+        onMenu={setMenuFor}
+        head={
+          <JobHead
+            job={job}
+            askedDay={day}
+            onNoteMenu={setMenuFor}
+            onShowNote={(id) => scroll.show(id, 'top')}
+          />
+        }
+        foot={<Details item={item} />}
+      />
+      {menuFor !== null && (
+        <NoteMenu
+          noteId={menuFor}
+          onClose={() => setMenuFor(null)}
+          onEdit={writes ? () => navigation.setParams({ write: true }) : undefined}
+        />
+      )}
     </Screen>
   );
 }

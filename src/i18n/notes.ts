@@ -7,7 +7,6 @@ const count = (n: number, noun: string): string =>
 export const notes = {
   title: 'Notes',
   add: 'Add a note',
-  you: 'you',
   logKinds: {
     meal: 'Meal',
     sleep: 'Sleep',
@@ -17,6 +16,8 @@ export const notes = {
     incident: 'Incident',
   } satisfies Record<LogKind, string>,
 
+  logged: (names: string, when: string): string => `${names} at ${when}`.trim(),
+
   tally: (all: number, unread: number): string =>
     unread > 0 ? `${count(all, 'note')}, ${unread.toLocaleString()} new` : count(all, 'note'),
   unread: (unread: number): string => count(unread, 'new note'),
@@ -25,7 +26,6 @@ export const notes = {
   mentionedYouOn: (title: string): string => `mentioned you on ${title}`,
   moreItems: (items: number): string => `Show ${count(items, 'more item')}`,
 
-  empty: 'No notes yet. Whatever is written here stays with the job, for whoever picks it up.',
   loading: 'Loading notes…',
   cannotOpen: 'This device has no app that opens that.',
   newLine: 'New',
@@ -33,7 +33,7 @@ export const notes = {
   toTop: 'Back to the top',
   edited: 'edited',
   pinned: 'Pinned',
-  about: (day: string): string => `About ${day}`,
+  about: (day: string): string => `about ${day}`,
   seenBy: (names: string): string => `Seen by ${names}`,
   notSeenBy: (names: string): string => `Not seen yet by ${names}`,
   showInThread: (more: number): string => `${count(more, 'more note')} from then`,
@@ -50,6 +50,8 @@ export const notes = {
   menu: {
     open: (name: string): string => `React or see options for ${name}’s note`,
     title: (name: string): string => `${name}’s note`,
+    mine: 'Your note',
+    written: (when: string): string => `Written: ${when}`,
     pin: 'Pin to Need to know',
     unpin: 'Unpin',
     didPin: 'Pinned to Need to know',
@@ -60,7 +62,6 @@ export const notes = {
   composer: {
     send: 'Send note',
     addPhotos: 'Add photos',
-    enoughPhotos: (most: number): string => `A note holds up to ${most} photos.`,
     audience: (names: string): string => `${names} will see this`,
     nobodyElse: 'Only you will see this',
     left: (left: number): string => `${left} left`,
@@ -80,14 +81,13 @@ export const notes = {
 
   activity: {
     line: (name: string, deeds: string): string => `${name} ${deeds}`,
-    it: 'this',
-    completed: (what: string): string => `completed ${what}`,
-    reopened: (what: string): string => `reopened ${what}`,
+    completed: 'completed this',
+    reopened: 'reopened this',
     movedStart: (from: string, to: string): string => `moved the start from ${from} to ${to}`,
     moved: (from: string, to: string): string => `moved this from ${from} to ${to}`,
     dated: (to: string): string => `set this for ${to}`,
     undated: 'took the date off',
-    onDay: (deed: string, day: string): string => `${deed} on ${day}`,
+    onDay: (line: string, day: string): string => `${line} (${day})`,
     assigned: (names: string): string => `assigned this to ${names}`,
     unassigned: (names: string): string => `took ${names} off this`,
     reassigned: (from: string, to: string): string => `handed this from ${from} to ${to}`,

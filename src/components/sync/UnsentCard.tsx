@@ -1,13 +1,13 @@
 // One text that couldn't be sent: why, and ways to copy it or let it go.
 import { useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 
 import { showFailure, useSession } from '../../hooks';
 import { useItemsHousehold } from '../../hooks/useItemsHousehold';
 import { t } from '../../i18n';
 import type { UnsentText } from '../../lib/sync/context';
-import { Button, Caption, Card, Column, confirm, Row, showToast, Text } from '../../ui';
+import { Button, Caption, Card, Column, confirm, Row, Text } from '../../ui';
+import { copyText } from '../notes/copyText';
 
 const words = t.sync.unsent;
 
@@ -21,10 +21,6 @@ export function UnsentCard({
   const { unsent } = useSession();
   const itemIsHere = useItemsHousehold(itemId ?? undefined) !== undefined;
 
-  const copy = async () => {
-    const copied = await setStringAsync(text).catch(() => false);
-    showToast({ text: copied ? words.copied : words.notCopied });
-  };
   const dismiss = async () => {
     const sure = await confirm({
       title: words.dismissTitle,
@@ -50,7 +46,7 @@ export function UnsentCard({
             icon="content-copy"
             label={words.copy}
             testID="unsent-copy"
-            onPress={copy}
+            onPress={() => copyText(text)}
           />
           {itemId !== null && itemIsHere && (
             <Button

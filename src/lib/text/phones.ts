@@ -4,12 +4,14 @@ import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-j
 
 import type { Link, Span } from './spans';
 
+/** Dates, times, doses and card numbers. */
 const NEVER_A_NUMBER = new RegExp(
   [
     /\d{4}[-./]\d\d[-./]\d\d/,
     /\d\d?[-./]\d\d?[-./](?:\d\d){1,2}/,
     /\d\d?[.:]\d\d?(?:-\d\d?[.:]\d\d)?/,
     /\d{1,4}(?:-\d{1,4})? ?(?:mg|mcg|ml|iu|g|kcal|oz)\b/,
+    /\d{4}(?: \d{4}){3}/,
   ]
     .map(({ source }) => `(?:^|[^\\d.+-])${source}(?![.-]?\\d)`)
     .join('|'),

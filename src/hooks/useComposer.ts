@@ -1,0 +1,128 @@
+// What the composer holds, and sending it. The text leaves the field only once its op is on disk.
+import { canWorkOn } from '@porchnote/core/access';
+import { seriesKey } from '@porchnote/core/ids';
+import { LIMITS } from '@porchnote/core/limits';
+import type { Membership } from '@porchnote/core/model';
+import { partHolding } from '@porchnote/core/schedule';
+import { countCodePoints } from '@porchnote/core/text';
+import { useRef, useState } from 'react';
+
+import { t } from '../i18n';
+import { errorMessage } from '../lib/errors';
+import { namesOf } from '../lib/format/people';
+import { findMentions } from '../lib/text/mentions';
+import { placeOf, type Job } from '../lib/views/job';
+import { confirmDiscard } from '../ui';
+import { draftKeys, useNoteEditing } from './useNoteEditing';
+import { useDraftPhotos, useQueuePhotos, type PickedPhoto } from './usePhotos';
+import { useMe, useMembers, useRow, useRowsShallow } from './useRows';
+import { useDraft } from './useSaved';
+import { useSend } from './useSend';
+import { useNewId, useSession } from './useSession';
+import { useReaders } from './useThread';
+
+export interface Composition {
+  text: string;
+  setText: (text: string) => void;
+  photos: readonly PickedPhoto[];
+  setPhotos: (photos: PickedPhoto[]) => void;
+  /** How many more characters fit. Negative when there are too many. */
+  left: number;
+  /** The others who will see it. */
+  audience: Membership[];
+  /** What stands in the way of sending, or should be known before. */
+  problem: string | undefined;
+  editing: boolean;
+  cancelEdit: () => Promise<void>;
+  submit: () => Promise<void>;
+}
+
+const words = t.notes.composer;
+
+/** `onSending` is told a new note's id just before the note shows. */
+export function useComposer(job: Job, onSending: (noteId: string) => void): Composition {
+  const me = useMe();
+  const send = useSend();
+  const newId = useNewId();
+  const queuePhotos = useQueuePhotos();
+  const { drafts } = useSession();
+  const sending = useRef(false);
+  const [failure, setFailure] = useState<string>();
+
+  const edit = useNoteEditing(job.item);
+  const held = useRow('notes', edit.noteId);
+  const edited = held?.deletedAt ? undefined : held;
+  const noteKey = draftKeys.note(seriesKey(job.item));
+  const key = edit.noteId ? draftKeys.edit(edit.noteId) : noteKey;
+  const [text, setText] = useDraft(key);
+  const [draftPhotos, setPhotos] = useDraftPhotos(noteKey);
+  const photos = edit.noteId ? [] : draftPhotos;
+
+  const readers = useReaders(
+    useRowsShallow((rows) => {
+      if (edited) return [edited, ...rows.find('notes', 'copyOf', edited.id)].map((n) => n.itemId);
+      const holder = partHolding(rows, job.item, job.occurrence.day);
+      return [canWorkOn(me, holder) ? holder.id : job.item.id];
+    }),
+  );
+  const body = text.trim();
+  const left = LIMITS.note - countCodePoints(body);
+  const named = [...new Set(findMentions(body, useMembers()).map(({ person }) => person))];
+  const mentionIds = named.filter((each) => readers.includes(each)).map(({ userId }) => userId);
+  const shutOut = named.filter((each) => !readers.includes(each));
+
+  async function add(): Promise<void> {
+    if (!body && photos.length === 0) return;
+    const note = { id: newId(), ...placeOf(job), body, mentionIds, photoCount: photos.length };
+    onSending(note.id);
+    await send({ table: 'notes', op: 'insert', payload: note });
+    // A quick typist may be into the next note already.
+    const typed = drafts.get(key) ?? '';
+    if (edit.noteId) edit.drop(edit.noteId);
+    else if (typed.startsWith(text)) setText(typed.slice(text.length));
+    if (photos.length === 0) return;
+    await queuePhotos(photos, { itemId: note.itemId, noteId: note.id });
+    setPhotos([]);
+  }
+
+  async function save(): Promise<void> {
+    if (!edited) return add();
+    if (!body && edited.photoCount === 0 && !edited.logKind) return setFailure(words.emptyEdit);
+    if (body !== edited.body) {
+      await send({ table: 'notes', op: 'update', payload: { id: edited.id, body, mentionIds } });
+    }
+    edit.drop(edited.id);
+  }
+
+  function problem(): string | undefined {
+    if (left < 0) return words.tooLong(t.common.overLimit(-left));
+    if (failure) return failure;
+    if (edit.noteId && !edited) return words.editedNoteGone;
+    return shutOut.length > 0 ? words.cannotSee(namesOf(shutOut)) : undefined;
+  }
+
+  return {
+    text,
+    setText(next) {
+      setFailure(undefined);
+      setText(next);
+    },
+    photos,
+    setPhotos,
+    left,
+    audience: readers.filter(({ userId }) => userId !== me.userId),
+    problem: problem(),
+    editing: edit.noteId !== '',
+    async cancelEdit() {
+      if (!body || body === edited?.body || (await confirmDiscard())) edit.drop(edit.noteId);
+    },
+    async submit() {
+      const alreadySent = text !== (drafts.get(key) ?? '');
+      if (sending.current || alreadySent || left < 0) return;
+      sending.current = true;
+      setFailure(undefined);
+      await save().catch((error) => setFailure(errorMessage(error)));
+      sending.current = false;
+    },
+  };
+}

@@ -1,0 +1,46 @@
+// A change to an item as one sentence: "Dan moved the start from 7:00 PM to 6:30 PM".
+import type { Activity, Membership, Timing } from '@porchnote/core/model';
+import { dayOf } from '@porchnote/core/time';
+
+import { t } from '../../i18n';
+import { describeTiming, formatDay, formatTime, type Here } from './dates';
+import { namesOf } from './people';
+
+const words = t.notes.activity;
+
+function lengthOf({ start, end }: Timing): number | null {
+  return start && end ? Date.parse(end) - Date.parse(start) : null;
+}
+
+function describeMove(from: Timing, to: Timing, here: Here): string {
+  if (!to.start) return words.undated;
+  if (!from.start) return words.dated(describeTiming(to, here));
+  const { zone } = here;
+  const withinDay = !from.allDay && !to.allDay && dayOf(from.start, zone) === dayOf(to.start, zone);
+  const endFollows = from.end === to.end || lengthOf(from) === lengthOf(to);
+  if (!withinDay || !endFollows) {
+    return words.moved(describeTiming(from, here), describeTiming(to, here));
+  }
+  const say = to.end ? words.movedStart : words.moved;
+  return say(formatTime(from.start, zone), formatTime(to.start, zone));
+}
+
+export function describeActivity(
+  { actorId, kind, day, moved, reassigned, described }: Activity,
+  members: readonly Membership[],
+  here: Here,
+): string {
+  const names = (userIds: string[]): string =>
+    namesOf(userIds.map((id) => members.find(({ userId }) => userId === id)));
+  const deeds = kind === 'edited' ? [] : [words[kind]];
+  if (moved) deeds.push(describeMove(moved.from, moved.to, here));
+  if (reassigned) {
+    const gone = names(reassigned.from.filter((id) => !reassigned.to.includes(id)));
+    const come = names(reassigned.to.filter((id) => !reassigned.from.includes(id)));
+    if (gone && come) deeds.push(words.reassigned(gone, come));
+    else deeds.push(come ? words.assigned(come) : words.unassigned(gone));
+  }
+  if (described) deeds.push(words.described);
+  const line = words.line(names([actorId]), t.schedule.list(deeds));
+  return day ? words.onDay(line, formatDay(day, 'dateWithWeekday')) : line;
+}
