@@ -34,7 +34,8 @@ export const editor = {
     ends: 'Ends',
     lastDay: 'Last day',
     severalDays: 'Several days',
-    allDay: 'With no time, it’s all day.',
+    shortcuts: 'Quick dates',
+    length: 'How long',
     nextDay: (day: string, time: string): string => `Ends the next day: ${day}, ${time}.`,
     zone: (place: string, time: string): string =>
       `Times are your household’s (${place}), where it is now ${time}.`,
@@ -141,6 +142,7 @@ export const editor = {
     onceHint: (day: string): string => `${day} moves. The rest stay as they are.`,
     coverHint: (day: string): string => `${day} becomes an item of its own.`,
     future: 'This and all future dates',
+    fromThen: (repeat: string, day: string): string => `${repeat}, starting ${day}.`,
     futureHint: 'Earlier dates stay as they are.',
     stillSeen: (names: string): string =>
       `Earlier dates stay as they are, and ${names} can still see them.`,

@@ -13,6 +13,9 @@ interface SegmentsProps<Key extends string> {
   testID: string;
 }
 
+/** More tabs than this take the width that their words need, so that no word is broken. */
+const MOST_EQUAL_TABS = 3;
+
 export function Segments<Key extends string>({
   options,
   value,
@@ -32,7 +35,11 @@ export function Segments<Key extends string>({
             testID={`${testID}-${key}`}
             selected={selected}
             onPress={() => onChange(key)}
-            style={[styles.tab, selected && styles.selected]}
+            style={[
+              styles.tab,
+              options.length > MOST_EQUAL_TABS ? styles.fitted : styles.equal,
+              selected && styles.selected,
+            ]}
           >
             <Text
               centred
@@ -49,9 +56,15 @@ export function Segments<Key extends string>({
 }
 
 const useStyles = makeStyles(({ colours, space }) => ({
-  list: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colours.border },
+  list: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderBottomWidth: 1,
+    borderColor: colours.border,
+  },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1 },
   tab: {
-    flex: 1,
     justifyContent: 'center',
     padding: space.xs,
     marginBottom: -1,

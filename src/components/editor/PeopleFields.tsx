@@ -15,12 +15,17 @@ import { t } from '../../i18n';
 import { nameOf, namesOf } from '../../lib/format/people';
 import { toggled } from '../../lib/toggled';
 import { space } from '../../theme';
-import { Card, confirm, Field, ListRow, Section } from '../../ui';
+import { Card, confirm, Field, ListRow, Section, type IconName } from '../../ui';
 import { Fold, Unfolded } from './Fold';
 import { MemberChips } from './MemberChips';
 import { useItemField } from './useItemField';
 
-const WIDEST_FIRST: readonly Visibility[] = ['household', 'assignees', 'managers', 'private'];
+const WIDEST_FIRST: readonly { level: Visibility; icon: IconName }[] = [
+  { level: 'household', icon: 'home-outline' },
+  { level: 'assignees', icon: 'account-multiple-outline' },
+  { level: 'managers', icon: 'account-key-outline' },
+  { level: 'private', icon: 'lock-outline' },
+];
 
 export function PeopleFields({ createdBy }: { createdBy: string }): ReactElement {
   const { who, sharing: words } = t.editor;
@@ -95,12 +100,13 @@ export function PeopleFields({ createdBy }: { createdBy: string }): ReactElement
           testID="item-visibility"
         >
           <View role="radiogroup" aria-label={words.heading} style={styles.levels}>
-            {WIDEST_FIRST.map((level) => {
+            {WIDEST_FIRST.map(({ level, icon }) => {
               const barred = level === 'private' && createdBy !== me.userId;
               return (
                 <ListRow
                   key={level}
                   role="radio"
+                  icon={icon}
                   title={t.items.visibilities[level]}
                   meta={barred ? words.creatorOnly(nameOf(creator)) : readers(level)}
                   testID={`item-visibility-${level}`}

@@ -1,12 +1,16 @@
-import { LIMITS } from '@porchnote/core/limits';
-import { repeatDays } from '@porchnote/core/recurrence';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { useHere } from '../../hooks/useHere';
 import { t } from '../../i18n';
 import type { ItemForm } from '../../lib/editor/form';
-import { chosenRepeat, monthDayOf, REPEAT_CHOICES, weekdaysOf } from '../../lib/editor/when';
+import {
+  chosenRepeat,
+  firstDaysOf,
+  monthDayOf,
+  REPEAT_CHOICES,
+  weekdaysOf,
+} from '../../lib/editor/when';
 import { describeDay, describeRepeat, formatWeekday } from '../../lib/format/dates';
 import { toggled } from '../../lib/toggled';
 import { Caption, Chip, ChipRow, Field, TextField } from '../../ui';
@@ -24,9 +28,7 @@ export function RepeatFold(): ReactElement {
   const errors = useFormState<ItemForm>({ name: 'when' }).errors.when;
   const error = (errors?.weekdays ?? errors?.monthDay ?? errors?.interval)?.message;
   const repeat = chosenRepeat(when);
-  const firstDays = repeat
-    ? repeatDays(repeat, when.day, when.day, `${LIMITS.lastYear}-12-31`, DAYS_SHOWN)
-    : [];
+  const firstDays = firstDaysOf(when, DAYS_SHOWN);
 
   return (
     <Fold

@@ -8,6 +8,7 @@ import { t } from '../../i18n';
 import type { ItemForm } from '../../lib/editor/form';
 import { lastDayOf, withDay, withTime } from '../../lib/editor/when';
 import { formatClock, formatDay, formatTime } from '../../lib/format/dates';
+import { cityOf } from '../../lib/timeZones';
 import { Caption, Card, Chip, ChipRow, DateField, FieldRow, Section, TimeField } from '../../ui';
 import { Unfolded } from './Fold';
 import { ReminderFold } from './ReminderFold';
@@ -16,16 +17,24 @@ import { useItemField } from './useItemField';
 
 const words = t.editor.when;
 
+const SHORTCUTS = [
+  { name: 'today', fromToday: 0 },
+  { name: 'tomorrow', fromToday: 1 },
+  { name: 'noDate', fromToday: null },
+] as const;
+
+/** Where the time starts when "All day" is switched off. */
+const MORNING = '09:00';
+
 /** Says whose clock the times are on, when this device's shows another. */
 function ZoneNote(): ReactElement | null {
   const { zone } = useHere();
   const now = useNow();
   const clockIn = (name: string): string => dayOf(now, name) + timeOf(now, name);
   if (clockIn(zone) === clockIn(Intl.DateTimeFormat().resolvedOptions().timeZone)) return null;
-  const place = zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ');
   return (
     <Caption icon="earth" tone="note" testID="item-zone">
-      {words.zone(place, formatTime(now, zone))}
+      {words.zone(cityOf(zone), formatTime(now, zone))}
     </Caption>
   );
 }
@@ -43,6 +52,7 @@ export function WhenFields(): ReactElement {
     <TimeField
       label={words.ends}
       testID="item-end-time"
+      clearable={!severalDays}
       value={endTime}
       error={errors?.endTime?.message}
       onChange={(value) => setWhen({ ...when, endTime: value })}
@@ -53,12 +63,13 @@ export function WhenFields(): ReactElement {
     <Section title={words.heading}>
       <Card rows>
         <Unfolded>
-          <ChipRow label={words.heading}>
-            {(['today', 'tomorrow'] as const).map((name, fromToday) => {
-              const shortcut = addDays(today, fromToday);
+          <ChipRow label={words.shortcuts} single>
+            {SHORTCUTS.map(({ name, fromToday }) => {
+              const shortcut = fromToday === null ? '' : addDays(today, fromToday);
               return (
                 <Chip
                   key={name}
+                  role="radio"
                   label={t.schedule[name]}
                   testID={`item-${name}`}
                   selected={day === shortcut}
@@ -66,19 +77,12 @@ export function WhenFields(): ReactElement {
                 />
               );
             })}
-            {hasEnd && (
-              <Chip
-                label={words.severalDays}
-                testID="item-several-days"
-                selected={severalDays}
-                onPress={() => setWhen({ ...when, endDay: severalDays ? '' : addDays(day, 1) })}
-              />
-            )}
           </ChipRow>
           <FieldRow>
             <DateField
               label={words.date}
               testID="item-date"
+              clearable={false}
               value={day}
               error={errors?.day?.message}
               onChange={(value) => setWhen(withDay(when, value))}
@@ -86,6 +90,7 @@ export function WhenFields(): ReactElement {
             <TimeField
               label={kind === 'event' ? words.starts : words.time}
               testID="item-time"
+              clearable={false}
               value={time}
               onChange={(value) => setWhen(withTime(when, value, today))}
             />
@@ -96,6 +101,7 @@ export function WhenFields(): ReactElement {
                 <DateField
                   label={words.lastDay}
                   testID="item-end-date"
+                  clearable={false}
                   value={endDay}
                   error={errors?.endDay?.message}
                   onChange={(value) => setWhen({ ...when, endDay: value })}
@@ -104,15 +110,29 @@ export function WhenFields(): ReactElement {
               {endTimeField}
             </FieldRow>
           )}
-          {day !== '' && time === '' && (
-            <Caption icon="weather-sunny" testID="item-all-day">
-              {words.allDay}
-            </Caption>
-          )}
+
           {hasEnd && !severalDays && lastDayOf(when) !== day && (
             <Caption icon="weather-night" testID="item-next-day">
               {words.nextDay(formatDay(lastDayOf(when), 'weekday'), formatClock(endTime))}
             </Caption>
+          )}
+          {day !== '' && (
+            <ChipRow label={words.length}>
+              <Chip
+                label={t.schedule.allDay}
+                testID="item-all-day"
+                selected={time === ''}
+                onPress={() => setWhen(withTime(when, time ? '' : MORNING, today))}
+              />
+              {hasEnd && (
+                <Chip
+                  label={words.severalDays}
+                  testID="item-several-days"
+                  selected={severalDays}
+                  onPress={() => setWhen({ ...when, endDay: severalDays ? '' : addDays(day, 1) })}
+                />
+              )}
+            </ChipRow>
           )}
           <ZoneNote />
         </Unfolded>

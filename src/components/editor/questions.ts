@@ -4,9 +4,19 @@ import type { RowReader } from '@porchnote/core/tables';
 import { t } from '../../i18n';
 import type { Edit, Scope } from '../../lib/editor/changes';
 import { exposedBy, readerChanges, scopesFor, scopeToApply } from '../../lib/editor/reach';
-import { formatDay } from '../../lib/format/dates';
+import { chosenRepeat, firstDaysOf } from '../../lib/editor/when';
+import { describeRepeat, formatDay } from '../../lib/format/dates';
 import { namesOf } from '../../lib/format/people';
 import { choose, confirm, type ChoiceOption } from '../../ui';
+
+/** Spelled out, since a date that was moved off the repeat's days is not one of them. */
+function describeFuture({ to: { when } }: Edit): string[] {
+  const repeat = chosenRepeat(when);
+  const [first] = firstDaysOf(when, 1);
+  return repeat && first
+    ? [t.editor.scope.fromThen(describeRepeat(repeat), formatDay(first, 'date'))]
+    : [];
+}
 
 /** Which dates the edit is for, or null if the person goes back to the form. */
 export async function askScope(rows: RowReader, edit: Edit): Promise<Scope | null> {
@@ -24,7 +34,10 @@ export async function askScope(rows: RowReader, edit: Edit): Promise<Scope | nul
       key: 'future',
       icon: 'calendar-arrow-right',
       label: words.future,
-      hint: staysSeen ? words.stillSeen(namesOf(lost)) : words.futureHint,
+      hint: [
+        ...describeFuture(edit),
+        staysSeen ? words.stillSeen(namesOf(lost)) : words.futureHint,
+      ].join(' '),
     },
   ];
   const chosen = await choose({

@@ -2,7 +2,7 @@
 import * as field from '@porchnote/core/fields';
 import { LIMITS } from '@porchnote/core/limits';
 import type { ClockTime, Day, Kind, Timing } from '@porchnote/core/model';
-import { formatRule, type Repeat } from '@porchnote/core/recurrence';
+import { formatRule, repeatDays, type Repeat } from '@porchnote/core/recurrence';
 import { SCHEDULE_FIELDS, scheduleProblem, type Schedule } from '@porchnote/core/schedule';
 import {
   addDays,
@@ -74,6 +74,11 @@ export function chosenRepeat(when: When): Repeat | null {
   }
   const interval = when.repeat === 'daily' ? 1 : wholeNumber(when.interval, LIMITS.repeatInterval);
   return interval ? { every: 'days', interval } : null;
+}
+
+export function firstDaysOf(when: When, count: number): Day[] {
+  const repeat = chosenRepeat(when);
+  return repeat ? repeatDays(repeat, when.day, when.day, `${LIMITS.lastYear}-12-31`, count) : [];
 }
 
 function withRepeat(when: When, repeat: Repeat): When {
