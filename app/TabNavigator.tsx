@@ -1,9 +1,11 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 
 import { RestWhileHidden } from '../src/components/sync/RestWhileHidden';
 import { t } from '../src/i18n';
-import { TabBar, type IconName } from '../src/ui';
+import { Column, TabBar, type IconName } from '../src/ui';
 import type { TabParams } from './routes';
 import { CalendarScreen } from './tabs/CalendarScreen';
 import { ListsScreen } from './tabs/ListsScreen';
@@ -21,9 +23,18 @@ const ICONS: Record<keyof TabParams, IconName> = {
 
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} icons={ICONS} />;
 
-const screenLayout = ({ children }: { children: ReactElement }) => (
-  <RestWhileHidden>{children}</RestWhileHidden>
-);
+/** In a browser the other tabs would lie behind the chosen one, still within the keyboard's reach. */
+function TabScene({ children }: { children: ReactElement }): ReactElement {
+  const { key } = useRoute();
+  const chosen = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  return (
+    <Column fill style={!chosen && Platform.OS === 'web' && { display: 'none' }}>
+      <RestWhileHidden>{children}</RestWhileHidden>
+    </Column>
+  );
+}
+
+const screenLayout = ({ children }: { children: ReactElement }) => <TabScene>{children}</TabScene>;
 
 export function TabNavigator(): ReactElement {
   return (

@@ -37,7 +37,8 @@ export function CalendarScreen(): ReactElement {
 
   return (
     <TabScreen
-      title={formatDay(day, 'month')}
+      eyebrow={formatDay(day, 'year')}
+      title={formatDay(day, 'monthName')}
       testID="calendar"
       scroll={false}
       banner={<SyncBanner />}

@@ -1,5 +1,6 @@
 import { isManager } from '@porchnote/core/access';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AddButton } from '../../src/components/items/AddButton';
 import { FiledList } from '../../src/components/lists/FiledList';
@@ -8,7 +9,10 @@ import { SyncBanner } from '../../src/components/sync/SyncBanner';
 import { useMe } from '../../src/hooks';
 import { useSearchWarmUp } from '../../src/hooks/useSearch';
 import { t } from '../../src/i18n';
+import { space } from '../../src/theme';
 import { EmptyState, SearchField, TabScreen } from '../../src/ui';
+
+const Browsing = memo(FiledList);
 
 const nothingShared = (
   <EmptyState
@@ -31,20 +35,28 @@ export function ListsScreen(): ReactElement {
       scroll={false}
       banner={<SyncBanner />}
       toolbar={
-        <SearchField
-          label={t.lists.search.label}
-          testID="lists-search"
-          value={query}
-          onChangeText={setQuery}
-        />
+        <View style={styles.search}>
+          <SearchField
+            label={t.lists.search.label}
+            testID="lists-search"
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
       }
       fab={manager && !searching && <AddButton />}
     >
-      {searching ? (
-        <SearchResults query={query} />
-      ) : (
-        <FiledList empty={manager ? undefined : nothingShared} />
-      )}
+      {searching && <SearchResults query={query} />}
+      {/* Kept during a search, so that its filters and its place are there afterwards. */}
+      <View style={searching ? styles.hidden : styles.shown}>
+        <Browsing empty={manager ? undefined : nothingShared} />
+      </View>
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingBottom: space.xs },
+  shown: { flex: 1 },
+  hidden: { display: 'none' },
+});

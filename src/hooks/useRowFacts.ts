@@ -1,31 +1,29 @@
-import type { Category, Day } from '@porchnote/core/model';
+import type { Day } from '@porchnote/core/model';
 import { repeatOf, timingOf } from '@porchnote/core/schedule';
 
 import { t } from '../i18n';
 import { describeMoment, describeRepeat, type Here } from '../lib/format/dates';
 import { nameOf } from '../lib/format/people';
-import { describeRowTiming } from '../lib/format/row';
+import { describeRowRepeat, describeRowTiming } from '../lib/format/row';
 import type { Job } from '../lib/views/job';
 import { useBriefingStatus } from './useBriefingStatus';
 import { useMember, useRow, useRowsShallow } from './useRows';
 
 export interface RowFacts {
-  when: string;
-  /** What the line under the title must say in full. */
-  essential: string;
-  /** What fills the rest of that line, as far as there is room. */
-  extra: string | undefined;
+  /** When it is due, or who did it and when. */
+  lead: string;
+  /** Missed dates, the briefing or the checklist's progress. */
+  status?: string;
+  repeats?: string;
+  categoryName?: string;
+  /** All of these, in full. */
   spoken: string;
-  category: Category | undefined;
 }
-
-const joined = (separator: string, ...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(separator);
 
 /** `missed` is how many open dates the row stands for, and `under` the day that its heading names. */
 export function useRowFacts(job: Job, here: Here, missed: number, under?: Day): RowFacts {
   const { item, occurrence } = job;
-  const category = useRow('categories', item.categoryId);
+  const categoryName = useRow('categories', item.categoryId)?.name;
   const completer = useMember(occurrence.completedBy);
   const briefing = useBriefingStatus(job);
   const { done, total } = useRowsShallow((rows) => {
@@ -38,30 +36,21 @@ export function useRowFacts(job: Job, here: Here, missed: number, under?: Day): 
     };
   });
 
-  const when = describeRowTiming(timingOf(item, occurrence, here.zone), here, under);
   if (occurrence.completedAt) {
-    const essential = t.items.doneBy(
-      nameOf(completer),
-      describeMoment(occurrence.completedAt, here),
-    );
-    return { when, essential, extra: undefined, spoken: essential, category };
+    const lead = t.items.doneBy(nameOf(completer), describeMoment(occurrence.completedAt, here));
+    return { lead, spoken: lead };
   }
-  const repeat = repeatOf(item, here.zone);
-  const repeats = repeat && describeRepeat(repeat);
-  const status = missed > 1 ? t.today.row.missed(missed) : briefing;
-  const headline = status ?? (total > 0 && t.items.progress(done, total));
+  const lead = describeRowTiming(timingOf(item, occurrence, here.zone), here, under);
+  const repeat = repeatOf(item, here.zone) ?? undefined;
+  const news = missed > 1 ? t.today.row.missed(missed) : briefing;
+  const progress = total > 0 && t.items.progressSpoken(done, total);
   return {
-    when,
-    essential: joined(' • ', when, headline),
-    extra: status ? undefined : (repeats ?? category?.name),
-    spoken: joined(
-      ', ',
-      when,
-      status,
-      total > 0 && t.items.progressSpoken(done, total),
-      repeats,
-      category?.name,
-    ),
-    category,
+    lead,
+    status: news ?? (progress ? t.items.progress(done, total) : undefined),
+    repeats: repeat && describeRowRepeat(repeat),
+    categoryName,
+    spoken: [lead, news, progress, repeat && describeRepeat(repeat), categoryName]
+      .filter(Boolean)
+      .join(', '),
   };
 }

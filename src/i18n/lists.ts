@@ -4,6 +4,7 @@ const items = (count: number): string =>
 
 export const lists = {
   count: (count: number): string => (count === 0 ? 'No items' : items(count)),
+  items: 'Items',
   noCategory: 'No category',
   addTo: (category: string): string => `Add to ${category}`,
   older: (count: number): string => `Show ${items(count)} finished earlier`,

@@ -22,6 +22,8 @@ export const today = {
   row: {
     missed: (count: number): string => `Missed ${count.toLocaleString()} times`,
     private: 'Private',
+    weekly: 'Weekly',
+    monthly: 'Monthly',
     weekdayAndTime: (weekday: string, time: string): string => `${weekday} ${time}`,
   },
 

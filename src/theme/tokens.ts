@@ -81,26 +81,31 @@ export interface PersonColour {
   text: string;
 }
 
-export const people: Record<keyof typeof colours, [PersonColour, ...PersonColour[]]> = {
+interface Person extends PersonColour {
+  /** Brighter than `text`, so that two people can be told apart at a few pixels. */
+  dot: string;
+}
+
+export const people: Record<keyof typeof colours, [Person, ...Person[]]> = {
   light: [
-    { tint: '#E4E1FF', text: '#4338CA' },
-    { tint: '#D6ECFA', text: '#17629F' },
-    { tint: '#FCE0EA', text: '#A3154D' },
-    { tint: '#DCF3E3', text: '#166534' },
-    { tint: '#FFE6D2', text: '#9A3F0B' },
-    { tint: '#D3F1F1', text: '#0B6470' },
-    { tint: '#F4E0FA', text: '#80239B' },
-    { tint: '#EDEFCB', text: '#585E0C' },
+    { tint: '#E4E1FF', text: '#4338CA', dot: '#7C4DF0' },
+    { tint: '#D6ECFA', text: '#17629F', dot: '#0B93CF' },
+    { tint: '#FCE0EA', text: '#A3154D', dot: '#E0457B' },
+    { tint: '#DCF3E3', text: '#166534', dot: '#22984F' },
+    { tint: '#FFE6D2', text: '#9A3F0B', dot: '#E06C0B' },
+    { tint: '#D3F1F1', text: '#0B6470', dot: '#0B6470' },
+    { tint: '#F4E0FA', text: '#80239B', dot: '#C04BDD' },
+    { tint: '#EDEFCB', text: '#585E0C', dot: '#7F8A0A' },
   ],
   dark: [
-    { tint: '#2E2A5C', text: '#C3BDFF' },
-    { tint: '#16354D', text: '#9CD0F7' },
-    { tint: '#4A1F31', text: '#FBAFCB' },
-    { tint: '#193B27', text: '#9BDFB1' },
-    { tint: '#482A15', text: '#FFBE8F' },
-    { tint: '#123A3F', text: '#8ADDE3' },
-    { tint: '#3F2349', text: '#E4B2F4' },
-    { tint: '#353815', text: '#D5DB86' },
+    { tint: '#2E2A5C', text: '#C3BDFF', dot: '#A495FF' },
+    { tint: '#16354D', text: '#9CD0F7', dot: '#4DB8F5' },
+    { tint: '#4A1F31', text: '#FBAFCB', dot: '#F77FAE' },
+    { tint: '#193B27', text: '#9BDFB1', dot: '#5FCF85' },
+    { tint: '#482A15', text: '#FFBE8F', dot: '#FF9F57' },
+    { tint: '#123A3F', text: '#8ADDE3', dot: '#8ADDE3' },
+    { tint: '#3F2349', text: '#E4B2F4', dot: '#DB8AF5' },
+    { tint: '#353815', text: '#D5DB86', dot: '#C3CC4E' },
   ],
 };
 

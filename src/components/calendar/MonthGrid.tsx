@@ -32,7 +32,7 @@ const DayCell = memo(function DayCell({
   const styles = useStyles();
   const { colours, person } = useTheme();
   const people = members.filter(({ userId }) => day.people.has(userId));
-  const dots = people.map(({ colour }) => person(colour).text);
+  const dots = people.map(({ colour }) => person(colour).dot);
   if (day.people.has(null)) dots.push(colours.ring);
   const label = [
     isToday && t.schedule.today,

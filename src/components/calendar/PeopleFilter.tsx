@@ -30,7 +30,7 @@ export function PeopleFilter({ userIds, onChange }: PeopleFilterProps): ReactEle
           key={member.userId}
           label={nameOf(member)}
           testID={`calendar-person-${member.userId}`}
-          leading={<View style={[styles.dot, { backgroundColor: person(member.colour).text }]} />}
+          leading={<View style={[styles.dot, { backgroundColor: person(member.colour).dot }]} />}
           colour={person(member.colour)}
           selected={userIds.includes(member.userId)}
           onPress={() => onChange(toggled(userIds, member.userId))}

@@ -5,7 +5,15 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useAll, useMe, usePending, useReplica, useRows, useRowsShallow } from '../../hooks';
+import {
+  useAll,
+  useMe,
+  usePending,
+  useReplica,
+  useRow,
+  useRows,
+  useRowsShallow,
+} from '../../hooks';
 import { useCatchUp } from '../../hooks/useCatchUp';
 import { useCompletion } from '../../hooks/useCompletion';
 import { useHere } from '../../hooks/useHere';
@@ -17,11 +25,12 @@ import { namesOf } from '../../lib/format/people';
 import { openJobs, shownJob, type Listed } from '../../lib/listing/listed';
 import { linkTo, type Job } from '../../lib/views/job';
 import { useTheme } from '../../theme';
-import { Icon, ListRow, RoundCheck, Text } from '../../ui';
+import { Icon, ListRow, RoundCheck } from '../../ui';
 import { MemberAvatars } from '../members/MemberAvatar';
 import { NoteCount } from '../notes/NoteCount';
 import { PendingIcon } from '../sync/PendingIcon';
 import { Marked } from './Marked';
+import { RowMeta } from './RowMeta';
 
 interface ItemRowProps {
   entry: Listed;
@@ -54,12 +63,12 @@ function JobRow({
   const pending = usePending(item.id);
   const assignees = useAll('memberships').filter(({ userId }) => item.assigneeIds.includes(userId));
   const isPrivate = item.visibility === 'private';
-  const extra = underCategory && facts.extra === facts.category?.name ? undefined : facts.extra;
+  const category = useRow('categories', item.categoryId);
 
   const tick = (): void => {
     const jobs = openJobs(rows, entry).filter((open) => canWorkOn(me, open.item));
     if (jobs.length <= 1) return toggle();
-    void catchUp({ title: item.title, jobs, latest: facts.when, completeLatest: toggle });
+    void catchUp({ title: item.title, jobs, latest: facts.lead, completeLatest: toggle });
   };
   const label = [
     item.title,
@@ -77,7 +86,7 @@ function JobRow({
         richTitle={words && <Marked text={item.title} words={words} />}
         titleLines={words ? undefined : 2}
         struck={done}
-        stripe={facts.category?.colour ?? colours.border}
+        stripe={category?.colour ?? colours.border}
         label={label.filter(Boolean).join(', ')}
         testID="item-open"
         onPress={() => navigation.navigate('Item', linkTo(job))}
@@ -90,16 +99,7 @@ function JobRow({
             onChange={tick}
           />
         }
-        meta={
-          <View style={styles.meta}>
-            <Text variant="meta">{facts.essential}</Text>
-            {!!extra && (
-              <Text variant="meta" numberOfLines={1} style={styles.extra}>
-                {`\u00a0• ${extra}`}
-              </Text>
-            )}
-          </View>
-        }
+        meta={<RowMeta {...facts} categoryName={underCategory ? undefined : facts.categoryName} />}
         trailing={
           <View style={styles.trailing}>
             {pending && <PendingIcon id={item.id} />}
@@ -123,8 +123,6 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement 
 });
 
 const styles = StyleSheet.create({
-  meta: { flexDirection: 'row' },
-  extra: { flex: 1 },
   // On a narrow screen these stack, so the title keeps most of the width.
   trailing: {
     flexDirection: 'row',

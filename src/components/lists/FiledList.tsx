@@ -87,7 +87,7 @@ export function FiledList({ folderId, empty }: FiledListProps): ReactElement {
           <FolderTree parentId={folderId} inFolder={inFolder} />
           {(hasItems || organises) && (
             <SectionHeading
-              title={words.categories.title}
+              title={hasItems ? words.items : words.categories.title}
               action={organises ? manage : undefined}
             />
           )}

@@ -96,7 +96,7 @@ export function FolderTree({ parentId, inFolder }: FolderTreeProps): ReactElemen
             name={words.unfiled}
             path={words.unfiled}
             count={inFolder.get(UNFILED) ?? 0}
-            icon="tray"
+            icon="inbox-outline"
             indent={0}
           />
         )}

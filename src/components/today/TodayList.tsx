@@ -11,6 +11,7 @@ import { todayListing } from '../../lib/listing/today';
 import { space } from '../../theme';
 import { Card, Column, EmptyState, ListRow, Loading } from '../../ui';
 import { RemindersCard } from '../alerts/RemindersCard';
+import { TodayBriefing } from '../briefing/TodayBriefing';
 import { DayHeading } from '../items/DayHeading';
 import { JobList, type JobSection } from '../items/JobList';
 import { UnreadNotesCard } from '../notes/UnreadNotesCard';
@@ -49,7 +50,7 @@ function UndatedPointer({ count }: { count: number }): ReactElement {
   return (
     <Card rows style={styles.pointer}>
       <ListRow
-        icon="tray-full"
+        icon="inbox-outline"
         title={t.today.undated(count)}
         meta={t.today.undatedHint}
         chevron
@@ -93,6 +94,7 @@ export function TodayList({ mine }: { mine: boolean }): ReactElement {
       sections={sections}
       header={
         <Column style={styles.cards}>
+          <TodayBriefing />
           <UnreadNotesCard />
           <RemindersCard />
         </Column>
