@@ -43,6 +43,14 @@ export function visibilityToAssign(members: readonly Member[], item: Sharing): V
   return members.every((member) => canBeAssigned(member, item)) ? item.visibility : 'assignees';
 }
 
+/** What is written on a private or managers-only part of a series reaches no part that more people see. */
+export function maySpread(from: Sharing, to: Sharing): boolean {
+  if (from.visibility === 'private') return to.visibility === 'private';
+  return (
+    from.visibility !== 'managers' || to.visibility === 'managers' || to.visibility === 'private'
+  );
+}
+
 export function canInvite(member: Member, role: 'copilot' | 'helper'): boolean {
   return isManager(member) && (role === 'helper' || member.role === 'owner');
 }

@@ -48,14 +48,27 @@ export const displayName = field.label(LIMITS.name, 'Enter your name.');
 
 export const codeRequest = z.object({ email: field.email });
 
+/** A form's field that was left empty is the same as one left out. */
+const unlessEmpty = (schema: z.ZodType<string, string>) =>
+  z
+    .string()
+    .nullish()
+    .transform((value) => value || undefined)
+    .pipe(schema.optional());
+
+/** Only a password that is being set must be long enough. A short one at sign-in is just wrong. */
 export const verifyRequest = z
   .object({
     email: field.email,
-    code: field.signInCode.optional(),
-    password: field.password.optional(),
-    displayName: displayName.optional(),
+    code: unlessEmpty(field.signInCode),
+    password: unlessEmpty(field.text(LIMITS.passwordMax)),
+    displayName: unlessEmpty(displayName),
   })
-  .refine(({ code, password }) => code ?? password, 'Enter a code or a password.');
+  .refine(({ code, password }) => code ?? password, 'Enter a code or a password.')
+  .refine(({ code, password }) => !code || field.password.optional().safeParse(password).success, {
+    path: ['password'],
+    error: `Use at least ${LIMITS.passwordMin} characters.`,
+  });
 
 export const profileRequest = z.object({ displayName, prefs: prefsSchema.partial() }).partial();
 
@@ -90,7 +103,7 @@ export const deviceReport = z.object({
   reminders: z.array(z.object({ id: field.id, fireAt: field.instant })).max(LIMITS.heldReminders),
 });
 
-export type VerifyRequest = z.input<typeof verifyRequest>;
+export type VerifyRequest = { email: string } & Partial<z.output<typeof verifyRequest>>;
 export type ProfileRequest = z.input<typeof profileRequest>;
 export type PasswordRequest = z.input<typeof passwordRequest>;
 export type HouseholdRequest = z.input<typeof householdRequest>;

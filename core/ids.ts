@@ -9,13 +9,21 @@ export function derivedId(...parts: (string | number)[]): string {
   return v5(JSON.stringify(parts), NAMESPACE);
 }
 
-/** What all parts of a series have in common. For a one-off it is the item's own id. */
+/** Groups the parts of a series. For a one-off it is the item's own id. */
 export function seriesKey(item: Pick<Item, 'id' | 'seriesId'>): string {
   return item.seriesId ?? item.id;
 }
 
+/**
+ * The item's `seriesId`, or the one it will get if it is made to repeat. It is a digest, since
+ * someone who sees only a later part must not learn the first part's id.
+ */
+export function seriesIdOf(item: Pick<Item, 'id' | 'seriesId'>): string {
+  return item.seriesId ?? derivedId('series', item.id);
+}
+
 export function occurrenceId(item: Pick<Item, 'id' | 'seriesId'>, day: Day | null): string {
-  return day ? derivedId('repeat', seriesKey(item), day) : derivedId('once', item.id);
+  return day ? derivedId('repeat', seriesIdOf(item), day) : derivedId('once', item.id);
 }
 
 /** The id of a checklist entry (by its `entryKey`), note or photo once carried to another item. */

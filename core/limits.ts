@@ -34,6 +34,7 @@ export const LIMITS = {
 
   opsInBatch: 500,
   bodyBytes: 4 * 1024 * 1024,
+  bodyDepth: 32,
   photoBytes: 10 * 1024 * 1024,
   photoPixels: 50_000_000,
   photoEdge: 1600,

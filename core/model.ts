@@ -93,7 +93,7 @@ export interface Item extends InHousehold, Mergeable {
   allDay: boolean;
   dueAt: Instant | null;
   recurrence: string | null;
-  /** Shared by every part of a series: the id of its first part. */
+  /** Shared by every part of a series, and the id of none of them. */
   seriesId: string | null;
   /** A part holds the days from `seriesFrom` up to, not including, `seriesUntil`. Null is open. */
   seriesFrom: Day | null;

@@ -15,6 +15,8 @@ export type Repeat =
   | { every: 'month'; day: number };
 
 const WEEKDAYS = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
+/** An RRULE's parts may come in any order. They are read in this one. */
+const PART_ORDER = ['FREQ', 'INTERVAL', 'BYDAY', 'BYMONTHDAY', 'BYSETPOS'];
 
 export function formatRule(repeat: Repeat): string {
   if (repeat.every === 'days') {
@@ -30,7 +32,12 @@ export function formatRule(repeat: Repeat): string {
 
 /** Null for a rule that the editor could not have made. A rule naming no day takes the anchor's. */
 export function parseRule(rule: string, anchor: Day): Repeat | null {
-  const plain = rule.replace(/;INTERVAL=1(?=;|$)/, '');
+  const rank = (part: string): number => PART_ORDER.indexOf(part.replace(/=.*/, ''));
+  const plain = rule
+    .split(';')
+    .filter((part) => part !== 'INTERVAL=1')
+    .sort((a, b) => rank(a) - rank(b))
+    .join(';');
   const daily = /^FREQ=DAILY(?:;INTERVAL=([1-9]\d*))?$/.exec(plain);
   if (daily) {
     const interval = Number(daily[1] ?? 1);

@@ -1,5 +1,5 @@
 import type { ClockTime, Instant } from './model';
-import { addDays, addMs, dayOf, instantOf, later, MINUTE_MS, timeOf } from './time';
+import { addDays, addMs, dayOf, instantOf, later, MINUTE_MS, sameTimeOn, timeOf } from './time';
 
 /** All-day items count their reminders from this time, since midnight would wake people. */
 export const ALL_DAY_REMINDER_TIME: ClockTime = '09:00';
@@ -18,7 +18,7 @@ export function reminderTime(
   const day = dayOf(start, zone);
   const base = allDay ? instantOf(day, ALL_DAY_REMINDER_TIME, zone) : start;
   // "A day before" means the same time on the clock, also across a clock change.
-  if (offsetMinutes === 1440) return instantOf(addDays(day, -1), timeOf(base, zone), zone);
+  if (offsetMinutes === 1440) return sameTimeOn(addDays(day, -1), base, zone);
   return addMs(base, -offsetMinutes * MINUTE_MS);
 }
 

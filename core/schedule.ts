@@ -4,7 +4,17 @@ import { LIMITS } from './limits';
 import type { Day, Instant, Item, Occurrence, Timing } from './model';
 import { parseRule, repeatDays, type Repeat } from './recurrence';
 import type { RowReader } from './tables';
-import { addDays, addMs, dayOf, daysBetween, earlier, instantOf, later, timeOf } from './time';
+import {
+  addDays,
+  addMs,
+  dayOf,
+  daysBetween,
+  earlier,
+  instantOf,
+  later,
+  sameTimeOn,
+  timeOf,
+} from './time';
 
 export const SCHEDULE_FIELDS = ['startAt', 'endAt', 'allDay', 'dueAt', 'recurrence'] as const;
 
@@ -63,7 +73,11 @@ export function occurrenceOn(item: Item, day: Day | null, zone: string): Occurre
     householdId: item.householdId,
     itemId: item.id,
     day,
-    occursAt: day ? instantOf(day, anchor ? timeOf(anchor, zone) : '00:00', zone) : anchor,
+    occursAt: day
+      ? anchor
+        ? sameTimeOn(day, anchor, zone)
+        : instantOf(day, '00:00', zone)
+      : anchor,
     overrideStartAt: null,
     status: 'open',
     completedBy: null,
@@ -89,7 +103,7 @@ export function timingOf(item: Schedule, occurrence: Occurrence | null, zone: st
   }
   // A repeat ends by the wall clock, also on a night when the clocks change.
   const endDay = addDays(dayOf(start, zone), daysBetween(dayOf(anchor, zone), dayOf(endAt, zone)));
-  return { start, end: instantOf(endDay, timeOf(endAt, zone), zone), allDay };
+  return { start, end: sameTimeOn(endDay, endAt, zone), allDay };
 }
 
 /** The first and last day that something shows on. Ending at midnight doesn't reach the next day. */

@@ -84,6 +84,12 @@ export function instantOf(day: Day, time: ClockTime, zone: string): Instant {
   return toInstant(ms);
 }
 
+/** The same time on the clock, to the second, on another day. */
+export function sameTimeOn(day: Day, instant: Instant, zone: string): Instant {
+  const minute = instantOf(day, timeOf(instant, zone), zone);
+  return minute.slice(0, 16) + instant.slice(16);
+}
+
 export function addDays(day: Day, count: number): Day {
   return addMs(day, count * DAY_MS).slice(0, 10);
 }

@@ -15,6 +15,7 @@ import { itemRules } from './items';
 import { muteRules, reactionRules } from './marks';
 import { noteRules } from './notes';
 import { occurrenceRules } from './occurrences';
+import { intendedOp, readPayload } from './payloads';
 import { seriesRules } from './series';
 import { forbidden, invalid, parsed, Refusal, Transaction } from './transaction';
 import type { Alert, Context, Rule, Write } from './transaction';
@@ -64,7 +65,7 @@ export interface Outcome extends Omit<OpResult, 'localId'> {
 const envelope = z.object({
   table: z.enum(TABLE_NAMES, 'There is no such table.'),
   op: z.string(),
-  createdAt: field.instant,
+  createdAt: field.instant.nullish(),
 });
 
 const SUPERSEDED = { code: 'superseded', message: 'Someone changed this after you did.' };
@@ -81,9 +82,9 @@ function ruleFor(table: TableName, op: string): Rule {
 export function applyOp(rows: RowReader, context: Context, op: Omit<Op, 'localId'>): Outcome {
   try {
     const { table, op: name, createdAt } = parsed(envelope, op);
-    const found = ruleFor(table, name);
-    const tx = new Transaction(rows, context, earlier(createdAt, context.now));
-    found.run(tx, parsed(found.schema, op.payload));
+    const found = ruleFor(table, intendedOp(table, name, op.payload));
+    const tx = new Transaction(rows, context, earlier(createdAt ?? context.now, context.now));
+    found.run(tx, readPayload(found.schema, { table, op: name, payload: op.payload }));
     const effects = { writes: tx.writes, alerts: tx.alerts };
     return tx.superseded
       ? { status: 409, error: SUPERSEDED, ...effects }

@@ -1,6 +1,6 @@
 // Writing a briefing, confirming it, and ticking its routine.
 import { z } from 'zod';
-import { canSee } from '../access';
+import { canSee, maySpread } from '../access';
 import { isEventOver } from '../briefing';
 import * as field from '../fields';
 import { derivedId } from '../ids';
@@ -102,6 +102,7 @@ const upsert = rule(briefingPatch, (tx, patch) => {
     (part) =>
       part.kind === 'event' &&
       canSee(tx.actor, part) &&
+      maySpread(item, part) &&
       !isEventOver(tx, part, tx.zone, tx.context.now),
   );
   for (const part of ahead.length > 0 ? ahead : [item]) writeBriefing(tx, part, patch);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isManager } from '../access';
 import * as field from '../fields';
 import { LIMITS } from '../limits';
 import type { ChecklistEntry } from '../model';
@@ -74,7 +75,11 @@ export const checklistRules = {
   update: rule(entryFields, (tx, { id, text, position, done, ...ref }) => {
     let entry = tx.need('checklistEntries', id);
     visibleItem(tx, entry.itemId);
-    if (text !== undefined || position !== undefined) {
+    // A helper's client may send the whole row back. What it leaves as it was is no edit.
+    const isSame =
+      (text ?? entry.text) === entry.text && (position ?? entry.position) === entry.position;
+    const isEcho = isSame && done !== undefined && !isManager(tx.actor);
+    if (!isEcho && (text !== undefined || position !== undefined)) {
       managedItem(tx, entry.itemId);
       entry = tx.put('checklistEntries', new Merge(tx, entry).fields({ text, position }).row);
     }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { canBeAssigned, canSee } from '../access';
 import * as field from '../fields';
+import { seriesIdOf } from '../ids';
 import { LIMITS } from '../limits';
 import { KINDS, REMINDER_OFFSETS, VISIBILITIES, type Item } from '../model';
 import { partsOf, SCHEDULE_FIELDS, scheduleProblem } from '../schedule';
@@ -22,7 +23,13 @@ export const itemFields = z.object({
   endAt: field.instant.nullable(),
   allDay: z.boolean(),
   dueAt: field.instant.nullable(),
-  recurrence: z.string().trim().toUpperCase().min(1).max(100).nullable(),
+  recurrence: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .max(100)
+    .transform((rule) => rule || null)
+    .nullable(),
   visibility: z.enum(VISIBILITIES),
   assigneeIds: field.idList(LIMITS.members),
   sharedWithIds: field.idList(LIMITS.members),
@@ -95,7 +102,7 @@ function settle(tx: Transaction, item: Item, previous: Item | null): Item {
     // Either may have been deleted while this edit waited.
     categoryId: item.categoryId && (tx.get('categories', item.categoryId)?.id ?? null),
     folderId: item.folderId && (tx.get('folders', item.folderId)?.id ?? null),
-    seriesId: item.seriesId ?? (item.recurrence ? item.id : null),
+    seriesId: item.recurrence ? seriesIdOf(item) : item.seriesId,
   };
 }
 

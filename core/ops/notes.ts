@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { canSee, canWorkOn } from '../access';
+import { canSee, canWorkOn, maySpread } from '../access';
 import * as field from '../fields';
 import { occurrenceId, seriesKey } from '../ids';
 import { LIMITS } from '../limits';
@@ -84,7 +84,7 @@ function pin(tx: Transaction, item: Item, note: Note, pinned: boolean): void {
   for (const part of partsOf(tx, item).filter((each) => canSee(tx.actor, each))) {
     const there = everywhere.find(({ itemId }) => itemId === part.id);
     const follows = item.seriesUntil && (part.seriesUntil ?? 'open') > item.seriesUntil;
-    if (!there && !(pinned && follows)) continue;
+    if (!there && !(pinned && follows && maySpread(item, part))) continue;
     if (pinned && !there?.pinnedAt && !hasRoomForPin(tx, part.id)) {
       throw invalid(`Up to ${LIMITS.pins} notes can be pinned. Unpin one first.`);
     }

@@ -1,5 +1,6 @@
 // Completing, reopening, moving and deleting one occurrence.
 import { z } from 'zod';
+import { isManager } from '../access';
 import * as field from '../fields';
 import { occurrenceId, seriesKey } from '../ids';
 import { LIMITS } from '../limits';
@@ -90,9 +91,12 @@ export const occurrenceRules = {
       status: z.enum(['open', 'done', 'skipped']).optional(),
       overrideStartAt: field.instant.nullish(),
     }),
-    (tx, { status, overrideStartAt, ...ref }) => {
+    (tx, { status, overrideStartAt: start, ...ref }) => {
       const before = locate(tx, ref);
       const item = workableItem(tx, before.itemId);
+      // A helper's client may send the whole row back. What it leaves as it was is no edit.
+      const isEcho = !isManager(tx.actor) && start === before.overrideStartAt;
+      const overrideStartAt = isEcho ? undefined : start;
       if (status === 'skipped' || overrideStartAt !== undefined) requireManager(tx);
       const merge = new Merge(tx, before).fields({ overrideStartAt });
       if (status === 'skipped') merge.row.status = status;

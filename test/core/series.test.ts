@@ -18,7 +18,7 @@ function bins() {
     assigneeIds: [home.sam.id],
     reminderOffsets: [10],
   });
-  const idOn = (day) => occurrenceId({ id, seriesId: id }, day);
+  const idOn = (day) => occurrenceId({ id, seriesId: null }, day);
   const days = (itemId) => home.occurrences(itemId).map(({ day }) => day);
   const split = (day, changes, from = id) => {
     const newId = randomUUID();

@@ -119,7 +119,7 @@ test('days that move to a part which someone can’t see leave only their device
   const seen = await helper.sync(cursor);
   expect(seen.removed).toContainEqual({
     table: 'occurrences',
-    id: occurrenceId({ id, seriesId: id }, day),
+    id: occurrenceId({ id, seriesId: null }, day),
   });
   expect(JSON.stringify(seen)).not.toContain(newId);
   expect((await owner.sync(cursor)).removed).toEqual([]);

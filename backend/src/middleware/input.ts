@@ -2,7 +2,7 @@
 // the same words here as in an op.
 import type { HttpBindings } from '@hono/node-server';
 import { LIMITS } from '@porchnote/core/limits';
-import { parsed } from '@porchnote/core/ops/transaction';
+import { invalid, parsed } from '@porchnote/core/ops/transaction';
 import type { Context } from 'hono';
 import type { z } from 'zod';
 import { Failure } from '../services/failure';
@@ -31,8 +31,17 @@ function parseJson(body: Buffer): unknown {
   }
 }
 
+function nestsWithin(levels: number, value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return true;
+  return levels > 0 && Object.values(value).every((inner) => nestsWithin(levels - 1, inner));
+}
+
 export async function jsonBody<S extends z.ZodType>(c: Context, schema: S): Promise<z.output<S>> {
-  return parsed(schema, parseJson(await readBody(c, 'A request’s body', LIMITS.bodyBytes)));
+  const body = parseJson(await readBody(c, 'A request’s body', LIMITS.bodyBytes));
+  if (!nestsWithin(LIMITS.bodyDepth, body)) {
+    throw invalid(`A request’s body can nest up to ${LIMITS.bodyDepth} deep.`);
+  }
+  return parsed(schema, body);
 }
 
 export function photoBody(c: Context): Promise<Buffer> {

@@ -16,7 +16,7 @@ const syncQuery = z
 
 /** Only what a result needs is checked here. The rules judge the rest of each op by itself. */
 const op = z.custom<Op>(
-  (value) => typeof Object(value).localId === 'string',
+  (value) => ['string', 'number'].includes(typeof Object(value).localId),
   'An op needs a localId.',
 );
 

@@ -40,15 +40,17 @@ function preload(rows: WorkingSet, op: Op): void {
 }
 
 /**
- * The content counts, so a reused `localId` can't swallow a different op. The time doesn't, since a
- * device may correct it between two tries.
+ * The content counts, so a reused `localId` can't swallow a different op. So does the time, since a
+ * counter that starts over may name the same tick twice. A UUID is never reused, which leaves its
+ * device free to correct the time between two tries.
  */
-function keyOf({ userId, householdId }: Actor, { localId, table, op, payload }: Op): string {
-  return hash(
-    'sha256',
-    JSON.stringify([userId, householdId, localId, table, op, payload]),
-    'base64url',
-  ).slice(0, 24);
+function keyOf(
+  { userId, householdId }: Actor,
+  { localId, table, op, payload, createdAt }: Op,
+): string {
+  const time = z.regexes.guid.test(localId) ? [] : [createdAt];
+  const content = JSON.stringify([userId, householdId, localId, table, op, payload, ...time]);
+  return hash('sha256', content, 'base64url').slice(0, 24);
 }
 
 function outcomeOf({ rows, context }: HouseholdWriter, op: Op): Outcome {
