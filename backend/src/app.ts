@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import { answerErrors } from './middleware/errors';
 import { requestLog } from './middleware/requestLog';
 import { securityHeaders } from './middleware/securityHeaders';
+import { appLinkRoutes } from './routes/appLinks';
 import { authRoutes } from './routes/auth';
 import { householdRoutes } from './routes/households';
 import { inviteRoutes } from './routes/invites';
@@ -57,6 +58,7 @@ export function createApp(
   for (const routes of [meRoutes, householdRoutes, inviteRoutes, syncRoutes, photoRoutes]) {
     app.route('/', routes(services));
   }
+  app.route('/', appLinkRoutes(settings));
   if (webDir) app.route('/', webRoutes(webDir));
   return app;
 }

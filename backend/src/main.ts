@@ -13,7 +13,7 @@ async function main(): Promise<void> {
   const settings = readSettings(process.env);
   const logger = pino();
   if (settings.authSecret.length < SECRET_LENGTH) {
-    logger.warn(`AUTH_SECRET is easy to guess. Use ${SECRET_LENGTH} or more random characters.`);
+    logger.warn(`AUTH_SECRET is short. Use ${SECRET_LENGTH} or more random characters.`);
   }
   const built = fileURLToPath(new URL('../web', import.meta.url));
   const webDir = existsSync(built) ? built : undefined;

@@ -14,6 +14,7 @@ import { prepareDatabase } from './db/migrate';
 import { upkeep } from './jobs/upkeep';
 import { startWorker, sweep, workerLogger } from './jobs/worker';
 import type { Clock, Mailer } from './ports';
+import { recordLulls } from './repos/ledgers';
 import { NOTICE_CHANNEL } from './repos/notices';
 import { serveLive } from './routes/live';
 import { createServices } from './services';
@@ -87,6 +88,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await mkdir(photoDir, { recursive: true });
     await access(photoDir, constants.W_OK);
     await prepareDatabase(databaseUrl, workerLogger(deps.log));
+    await recordLulls(deps.db);
     await listener.start();
     started.push(await startWorker(deps, databaseUrl));
     started.push(() => drain(http), serveLive(http, services.live));

@@ -11,6 +11,10 @@ export interface Settings {
   port: number;
   /** How many proxies in front of the server add to `X-Forwarded-For`. */
   trustedProxyHops?: number;
+  /** The phone builds that may open this server's links. */
+  iosAppId?: string;
+  androidPackage?: string;
+  androidFingerprints?: string[];
 }
 
 export interface MailSettings {
@@ -28,18 +32,39 @@ const wholeNumber = (max: number): z.ZodType<number, string> =>
     )
     .transform(Number);
 
+/** Hosting tools often pass on an unset variable as an empty one. */
+const optional = <T>(schema: z.ZodType<T, string>): z.ZodType<T | undefined> =>
+  z.preprocess((value) => value || undefined, schema.optional()).optional();
+
 const environment = z.object({
   DATABASE_URL: given.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   SMTP_URL: given.regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
   MAIL_FROM: given.includes('@', 'must hold an e-mail address'),
-  AUTH_SECRET: given,
+  AUTH_SECRET: given.min(16, 'must have at least 16 characters (try `openssl rand -hex 32`)'),
   PUBLIC_URL: given.pipe(
     z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' }),
   ),
   PHOTO_DIR: given,
   PORT: wholeNumber(65_535),
   HOST: given,
-  TRUSTED_PROXY_HOPS: wholeNumber(10).optional(),
+  TRUSTED_PROXY_HOPS: optional(wholeNumber(10)),
+  IOS_APP_ID: optional(
+    given.regex(
+      /^[A-Z0-9]{10}\.[\w.-]+$/,
+      'must be a team id and a bundle id, like ABCDE12345.app.porchnote',
+    ),
+  ),
+  ANDROID_PACKAGE: optional(
+    given.regex(/^\w+(\.\w+)+$/, 'must be a package name, like app.porchnote'),
+  ),
+  ANDROID_CERT_SHA256: optional(
+    given
+      .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+      .refine(
+        (list) => list.every((each) => /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/.test(each)),
+        'must list fingerprints like AB:CD:…, with commas between them',
+      ),
+  ),
 });
 
 /** Throws an error that names every setting that is missing or wrong, and never its value. */
@@ -59,5 +84,8 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     port: data.PORT,
     host: data.HOST,
     trustedProxyHops: data.TRUSTED_PROXY_HOPS,
+    iosAppId: data.IOS_APP_ID,
+    androidPackage: data.ANDROID_PACKAGE,
+    androidFingerprints: data.ANDROID_CERT_SHA256,
   };
 }

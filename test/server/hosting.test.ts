@@ -24,10 +24,17 @@ test('every missing or wrong setting is named', () => {
   const mended = {
     ...env,
     SMTP_URL: 'smtp://mail.example.com',
-    AUTH_SECRET: 'secret',
+    AUTH_SECRET: 'long enough to be a secret',
+    TRUSTED_PROXY_HOPS: '',
     PHOTO_DIR: 'photos',
   };
   expect(readSettings(mended)).toMatchObject({ publicUrl: 'https://example.com', port: 80 });
+  expect(() => readSettings({ ...mended, AUTH_SECRET: 'secret' })).toThrow(
+    'AUTH_SECRET must have at least 16 characters',
+  );
+  expect(() =>
+    readSettings({ ...mended, IOS_APP_ID: 'app.porchnote', ANDROID_CERT_SHA256: 'AB' }),
+  ).toThrow(/^IOS_APP_ID must.* ANDROID_CERT_SHA256 must/);
 });
 
 test('two servers can migrate together, and none starts without row security', async () => {
@@ -68,6 +75,7 @@ test('the browser build is served beside the API', async () => {
 
   for (const path of ['/', '/today', '/invite/secret-token'])
     expect(await get(path)).toBe('page, no-cache');
+  expect(await get('/.well-known/apple-app-site-association')).toBe(404);
   expect(await get('/sw.js')).toBe('worker, no-cache');
   expect(await get(`/${script}`)).toBe('packed, public, max-age=31536000, immutable');
   expect([await get('/missing.js'), await get('/auth/nothing'), await get('/sync')]).toEqual([
@@ -77,4 +85,18 @@ test('the browser build is served beside the API', async () => {
   expect(headers.get('Referrer-Policy')).toBe('no-referrer');
   expect(headers.get('Content-Security-Policy')).toContain("script-src 'self';");
   expect(server.logs.join()).not.toContain('secret-token');
+});
+
+test('the phone builds named in the settings may open invite and item links', async () => {
+  const settings = { iosAppId: 'ABCDE12345.app.porchnote', androidFingerprints: ['AB:CD'] };
+  const server = await startTestServer({ settings });
+  onTestFinished(server.stop);
+  const get = async (name: string) => (await call(server, 'GET', `/.well-known/${name}`)).body;
+
+  expect((await get('apple-app-site-association')).applinks.details).toEqual([
+    { appIDs: [settings.iosAppId], components: [{ '/': '/invite/*' }, { '/': '/item/*' }] },
+  ]);
+  expect(await get('assetlinks.json')).toMatchObject([
+    { target: { package_name: 'app.porchnote', sha256_cert_fingerprints: ['AB:CD'] } },
+  ]);
 });

@@ -33,25 +33,34 @@ export function sendStamp(
   );
 }
 
+/** For each start, since nothing tells a restored database from one that was only left alone. */
+export async function recordLulls(queries: Queries): Promise<void> {
+  await queries.query(`insert into lulls (household_id, stamp, ended_at)
+    select household_id, stamp, now() from ledgers order by household_id
+    on conflict (household_id, stamp) do update set ended_at = excluded.ended_at`);
+}
+
 export interface Standing extends Stamped {
-  /** A cursor before this can't be continued from. */
-  oldestCursor: Instant;
+  /** False when the device must start afresh. */
+  canContinue: boolean;
 }
 
 const STANDING = `select household_id as "householdId", ${asInstant('l.stamp')} as stamp,
-    ${asInstant('greatest(l.horizon, r.stamp)')} as "oldestCursor"
+    ($3 = l.stamp or $3 between greatest(l.horizon, r.stamp) and l.stamp and not exists (
+      select from lulls where household_id = l.household_id and stamp < $3 and $3 <= ended_at
+    )) is true as "canContinue"
   from (select household_id from memberships
     where user_id = $1 and status = 'active' and household_id = coalesce($2, household_id)
     order by joined_at limit 1) m
   join ledgers l using (household_id) join access_resets r using (household_id) where r.user_id = $1`;
 
-/** Where a member stands in the named household, or else in the first that they joined. */
+/** Where a member's cursor stands in the named household, or else in the first that they joined. */
 export async function findStanding(
   queries: Queries,
   userId: string,
-  householdId?: string,
+  { householdId, since }: { householdId?: string; since?: Instant },
 ): Promise<Standing | undefined> {
-  const [standing] = await queries.query<Standing>(STANDING, [userId, householdId]);
+  const [standing] = await queries.query<Standing>(STANDING, [userId, householdId, since]);
   return standing;
 }
 

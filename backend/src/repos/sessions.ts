@@ -1,15 +1,12 @@
 // Signed-in devices, and the reminders that each says it holds.
 import type { Instant } from '@porchnote/core/model';
-import { and, eq, lt, ne, or, type SQL } from 'drizzle-orm';
+import { and, eq, lt, lte, ne, type SQL } from 'drizzle-orm';
 import type { Connection, Queries } from '../db/database';
 import { devices, sessions, type HeldReminder } from '../db/schema/accounts';
 import { sendNotices } from './notices';
 
 export type { HeldReminder };
 export type SessionRow = typeof sessions.$inferSelect;
-
-const holding = (tokenHash: string): SQL | undefined =>
-  or(eq(sessions.tokenHash, tokenHash), eq(sessions.previousTokenHash, tokenHash));
 
 export async function insertSession(
   { orm }: Queries,
@@ -23,24 +20,26 @@ export async function findSession({ orm }: Queries, id: string): Promise<Session
   return session;
 }
 
-export async function openSessionIds(queries: Queries, ids: string[]): Promise<Set<string>> {
-  const found = await queries.query<{ id: string }>('select id from sessions where id = any($1)', [
-    ids,
-  ]);
-  return new Set(found.map(({ id }) => id));
+/** The user of each of these sessions that is still open. */
+export async function sessionUsers(queries: Queries, ids: string[]): Promise<Map<string, string>> {
+  const found = await queries.query<{ id: string; userId: string }>(
+    'select id, user_id as "userId" from sessions where id = any($1)',
+    [ids],
+  );
+  return new Map(found.map(({ id, userId }) => [id, userId]));
 }
 
-/** The token that was last replaced still works, until its successor is used. */
-export async function rotateToken(
+/** A token works until a later one is used. */
+export async function spendTurn(
   { orm }: Queries,
-  usedHash: string,
-  nextHash: string,
+  tokenHash: string,
+  turn: number,
   now: Instant,
 ): Promise<SessionRow | undefined> {
   const [session] = await orm
     .update(sessions)
-    .set({ previousTokenHash: usedHash, tokenHash: nextHash, refreshedAt: now })
-    .where(holding(usedHash))
+    .set({ usedTurn: turn, refreshedAt: now })
+    .where(and(eq(sessions.tokenHash, tokenHash), lte(sessions.usedTurn, turn)))
     .returning();
   return session;
 }
@@ -54,7 +53,7 @@ async function endSessions(connection: Connection, which: SQL | undefined): Prom
 }
 
 export function endSessionHolding(connection: Connection, tokenHash: string): Promise<void> {
-  return endSessions(connection, holding(tokenHash));
+  return endSessions(connection, eq(sessions.tokenHash, tokenHash));
 }
 
 export function endSessionsOf(

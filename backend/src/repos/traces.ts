@@ -102,9 +102,11 @@ export async function forgetTraces(
 ): Promise<void> {
   await queries.query(
     `with marks as (delete from access_marks where household_id = $1 and created_at < $2 returning stamp),
-      stones as (delete from tombstones where household_id = $1 and created_at < $2 returning stamp)
+      stones as (delete from tombstones where household_id = $1 and created_at < $2 returning stamp),
+      ends as (delete from lulls where household_id = $1 and ended_at < $2 returning ended_at)
     update ledgers
-      set horizon = greatest(horizon, (select max(stamp) from marks), (select max(stamp) from stones))
+      set horizon = greatest(horizon, (select max(stamp) from marks), (select max(stamp) from stones),
+        (select max(ended_at) from ends))
       where household_id = $1`,
     [householdId, before],
   );

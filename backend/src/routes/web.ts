@@ -6,7 +6,8 @@ import { etag } from 'hono/etag';
 /** A name that holds a hash of the file's content. */
 const HASHED = /[.-][0-9a-f]{8,}(@\dx)?\.\w+$/;
 const FILE = /\.\w+$/;
-const API = /^\/(auth|me|households|invites|items|attachments|users|sync|ops|live)(\/|$)/;
+const API =
+  /^\/(auth|me|households|invites|items|attachments|users|sync|ops|live|\.well-known)(\/|$)/;
 
 export function webRoutes(root: string): Hono {
   const revalidate = etag();

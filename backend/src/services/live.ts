@@ -5,7 +5,7 @@ import type { Caller } from '../adapters/secrets';
 import type { Subscriber } from '../db/listener';
 import { faultOf } from '../logging';
 import type { Notice } from '../repos/notices';
-import { openSessionIds } from '../repos/sessions';
+import { sessionUsers } from '../repos/sessions';
 import { householdsOf } from '../repos/users';
 import type { Deps } from './deps';
 
@@ -84,11 +84,11 @@ export class LiveHub implements Subscriber {
   }
 
   private async closeEnded(peers: Peer[]): Promise<void> {
-    const open = await openSessionIds(
+    const users = await sessionUsers(
       this.deps.db,
       peers.map(({ sessionId }) => sessionId),
     );
-    for (const { sessionId, socket } of peers)
-      if (!open.has(sessionId)) socket.close(CLOSE.signedOut);
+    for (const { sessionId, userId, socket } of peers)
+      if (users.get(sessionId) !== userId) socket.close(CLOSE.signedOut);
   }
 }

@@ -55,9 +55,9 @@ function pageJson(head: Omit<SyncPage, 'changes'>, changes: string[]): string {
 async function standingOf(
   queries: Queries,
   userId: string,
-  householdId?: string,
+  request: SyncRequest,
 ): Promise<Standing> {
-  const standing = await findStanding(queries, userId, householdId);
+  const standing = await findStanding(queries, userId, request);
   if (!standing) throw forbidden('You are not a member of this household.');
   return standing;
 }
@@ -113,17 +113,10 @@ async function readPage(
   userId: string,
   request: SyncRequest,
 ): Promise<string> {
-  const { householdId, stamp, oldestCursor } = await standingOf(
-    connection,
-    userId,
-    request.householdId,
-  );
-  // A cursor ahead of the stamp comes from before a backup was restored.
-  const usable =
-    request.since && request.since >= oldestCursor && request.since <= stamp && request.since;
+  const { householdId, stamp, canContinue } = await standingOf(connection, userId, request);
   const from: Progress = request.page ?? {
     cursor: stamp,
-    since: usable || BEGINNING,
+    since: (canContinue && request.since) || BEGINNING,
     table: 'households',
     after: START,
   };
@@ -160,7 +153,7 @@ export class SyncService {
   async page(userId: string, request: SyncRequest): Promise<string> {
     const { db } = this.deps;
     if (request.since && !request.page) {
-      const { stamp } = await standingOf(db, userId, request.householdId);
+      const { stamp } = await standingOf(db, userId, request);
       if (stamp === request.since)
         return pageJson({ cursor: stamp, reset: false, removed: [] }, []);
     }

@@ -24,11 +24,10 @@ CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"token_hash" text NOT NULL,
-	"previous_token_hash" text,
+	"used_turn" integer DEFAULT 0 NOT NULL,
 	"code_entered_at" timestamp with time zone,
 	"refreshed_at" timestamp with time zone NOT NULL,
-	CONSTRAINT "sessions_token" UNIQUE("token_hash"),
-	CONSTRAINT "sessions_previous_token" UNIQUE("previous_token_hash")
+	CONSTRAINT "sessions_token" UNIQUE("token_hash")
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -80,6 +79,14 @@ CREATE TABLE "ledgers" (
 );
 --> statement-breakpoint
 ALTER TABLE "ledgers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "lulls" (
+	"household_id" uuid NOT NULL,
+	"stamp" timestamp with time zone NOT NULL,
+	"ended_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "lulls_pkey" PRIMARY KEY("household_id","stamp")
+);
+--> statement-breakpoint
+ALTER TABLE "lulls" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "op_results" (
 	"key" text PRIMARY KEY NOT NULL,
 	"status" smallint NOT NULL,
@@ -434,6 +441,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "access_marks" ADD CONSTRAINT "access_marks_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_resets" ADD CONSTRAINT "access_resets_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledgers" ADD CONSTRAINT "ledgers_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lulls" ADD CONSTRAINT "lulls_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waiting_letters" ADD CONSTRAINT "waiting_letters_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "briefing_reads" ADD CONSTRAINT "briefing_reads_item_id_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

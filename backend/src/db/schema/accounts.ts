@@ -23,8 +23,10 @@ export const sessions = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    /** Of the random part, which all of the session's refresh tokens share. */
     tokenHash: text().notNull().unique('sessions_token'),
-    previousTokenHash: text().unique('sessions_previous_token'),
+    /** The number of the latest refresh token that was used. Earlier ones are refused. */
+    usedTurn: integer().notNull().default(0),
     /** Null for a sign-in with a password. */
     codeEnteredAt: instant(),
     refreshedAt: instant().notNull(),

@@ -30,6 +30,16 @@ export const ledgers = pgTable(
   ({ householdId }) => [primaryKey({ name: 'ledgers_pkey', columns: [householdId] })],
 ).enableRLS();
 
+/**
+ * From a household's last write to a start of the server. This database gave out no cursor in
+ * between, so a device that holds one got it from a history that a restored backup has undone.
+ */
+export const lulls = pgTable(
+  'lulls',
+  { ...stamped, endedAt: instant().notNull() },
+  ({ householdId, stamp }) => [primaryKey({ name: 'lulls_pkey', columns: [householdId, stamp] })],
+).enableRLS();
+
 /** When each person last joined or changed role. */
 export const accessResets = pgTable(
   'access_resets',

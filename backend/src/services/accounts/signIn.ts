@@ -1,5 +1,5 @@
 // Codes, passwords and sessions. Nothing here answers differently for an address with an account.
-import { randomBytes, randomInt, randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import type { Session, VerifyRequest } from '@porchnote/core/api';
 import { addMs, HOUR_MS, MINUTE_MS } from '@porchnote/core/time';
 import type { Caller } from '../../adapters/secrets';
@@ -11,6 +11,7 @@ import type { Deps } from '../deps';
 import { Failure, signedOut } from '../failure';
 import { codeMail } from '../mail/wording';
 import { isPassword, replacePassword } from './passwords';
+import { RefreshToken } from './refreshToken';
 import { accountOf, userOf } from './user';
 
 const CODE_MINUTES = 10;
@@ -35,49 +36,46 @@ export class SignInService {
   }
 
   async verify(request: VerifyRequest, ip: string): Promise<Session> {
-    const { db, clock, limits } = this.deps;
+    const { db, clock, secrets, limits } = this.deps;
     await limits.spend('signInsFromIp', ip);
     const account = await (request.code
       ? this.byCode(request, request.code)
       : this.byPassword(request));
     const caller = { userId: account.id, sessionId: randomUUID() };
-    const refreshToken = randomBytes(32).toString('base64url');
+    const token = RefreshToken.first(secrets);
     await sessions.insertSession(db, {
       id: caller.sessionId,
       userId: caller.userId,
-      tokenHash: this.tokenHash(refreshToken),
+      tokenHash: token.sessionHash,
       codeEnteredAt: request.code ? clock.now() : null,
       refreshedAt: clock.now(),
     });
-    return this.sessionFor(caller, refreshToken);
+    return this.sessionFor(caller, token.text);
   }
 
   /** Each token has one successor, so a retry after a lost reply, or a second tab, gets the same. */
   async refresh(refreshToken: string): Promise<Session> {
     const { db, clock, secrets } = this.deps;
-    const next = secrets.hash('successor', refreshToken);
-    const session = await sessions.rotateToken(
-      db,
-      this.tokenHash(refreshToken),
-      this.tokenHash(next),
-      clock.now(),
-    );
+    const token = RefreshToken.read(secrets, refreshToken);
+    const session =
+      token && (await sessions.spendTurn(db, token.sessionHash, token.turn, clock.now()));
     if (!session) throw signedOut();
-    return this.sessionFor({ userId: session.userId, sessionId: session.id }, next);
+    return this.sessionFor({ userId: session.userId, sessionId: session.id }, token.next().text);
   }
 
-  signOut(refreshToken: string): Promise<void> {
-    return this.deps.db.transaction((connection) =>
-      sessions.endSessionHolding(connection, this.tokenHash(refreshToken)),
-    );
+  async signOut(refreshToken: string): Promise<void> {
+    const { db, secrets } = this.deps;
+    const token = RefreshToken.read(secrets, refreshToken);
+    if (!token) return;
+    await db.transaction((connection) => sessions.endSessionHolding(connection, token.sessionHash));
   }
 
   /** The session is looked up every time, so ending it takes effect at once. */
   async authenticate(accessToken: string): Promise<Caller> {
     const caller = await this.deps.secrets.readAccess(accessToken);
     if (!caller) throw signedOut();
-    const open = await sessions.openSessionIds(this.deps.db, [caller.sessionId]);
-    if (open.size === 0) throw signedOut();
+    const users = await sessions.sessionUsers(this.deps.db, [caller.sessionId]);
+    if (users.get(caller.sessionId) !== caller.userId) throw signedOut();
     return caller;
   }
 
@@ -103,10 +101,6 @@ export class SignInService {
     const check = (): Promise<boolean> => isPassword(password, account?.passwordHash);
     if ((await this.deps.limits.guess('passwordGuesses', email, check)) && account) return account;
     throw new Failure(401, 'wrong_password', 'This e-mail address and password don’t match.');
-  }
-
-  private tokenHash(refreshToken: string): string {
-    return this.deps.secrets.hash('refresh', refreshToken);
   }
 
   private async sessionFor(caller: Caller, refreshToken: string): Promise<Session> {
