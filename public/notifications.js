@@ -1,6 +1,5 @@
-// Part of the service worker. A tap on a notification brings Porchnote forward and hands it the
-// notification's data. The page hears it on navigator.serviceWorker, which holds messages back
-// until the page's script has run.
+// Part of the service worker. A click on a notification brings Porchnote forward and hands it the
+// notification's data, or opens the page that the notification is about.
 self.addEventListener('notificationclick', (event) => {
   event.notification.close();
   event.waitUntil(openApp(event.notification.data));
@@ -8,8 +7,8 @@ self.addEventListener('notificationclick', (event) => {
 
 async function openApp(data) {
   // The window that last had the focus comes first.
-  const [open] = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
-  const page = open ?? (await self.clients.openWindow('/'));
-  page?.postMessage({ type: 'notification.opened', data });
-  await open?.focus();
+  const [page] = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  if (!page) return self.clients.openWindow(data.path);
+  page.postMessage(data);
+  return page.focus();
 }

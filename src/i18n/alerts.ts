@@ -32,6 +32,8 @@ export const alerts = {
     turnOn: 'Turn on',
     on: 'Reminders are on for this device',
     onPhone: 'They arrive even when Porchnote is closed.',
+    onAndroid: 'Android may bring them late unless Porchnote is allowed to set alarms.',
+    alarms: 'Alarm settings',
     onBrowser: 'They show while Porchnote is open in this browser.',
     off: 'Reminders are off on this device',
     offBrowser: 'Allow notifications in this site’s settings, beside the address bar.',

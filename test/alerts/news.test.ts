@@ -115,6 +115,18 @@ describe('a new note', () => {
     expect(rosa.push.showing()).toHaveLength(1);
   });
 
+  test('on each of many items leaves room for reminders, and keeps the mention', async () => {
+    const { maya, rosa } = await familyAtNoon();
+    rosa.device.network.setOnline(false);
+    for (let index = 0; index < 30; index += 1) {
+      const itemId = await maya.add({ title: `Task ${index}`, assigneeIds: [rosa.userId] });
+      await maya.note(itemId, 'Hello', { mentionIds: index === 20 ? [rosa.userId] : [] });
+    }
+    await rosa.reconnect();
+    expect(received(rosa)).toHaveLength(16);
+    expect(received(rosa)).toContain('Maya mentioned you on Task 20');
+  });
+
   test('is silent when muted, or on the page that is open', async () => {
     const { maya, dan, rosa, itemId, syncAll } = await dateNight();
     await maya.send(insert('mutes', { itemId }));

@@ -1,6 +1,6 @@
 // Says whether this device notifies, with the one step that would change that.
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking, Platform, StyleSheet } from 'react-native';
 
 import { showFailure } from '../../hooks';
 import type { PushState } from '../../hooks/usePushPermission';
@@ -33,10 +33,21 @@ const OPEN_SETTINGS: Action = {
   onPress: () => void Linking.openSettings().catch(showFailure),
 };
 
+/** From Android 14 on, exact alarms are off until the person allows them. */
+const NEEDS_ALARMS = Platform.OS === 'android' && Platform.Version >= 34;
+
+const OPEN_ALARMS: Action = {
+  label: words.alarms,
+  testID: 'reminders-alarms',
+  onPress: () =>
+    void Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(showFailure),
+};
+
 function wordingFor({ permission, isOff, inBrowser, ask }: PushState): Wording {
   if (permission === 'granted') {
-    const text = inBrowser ? words.onBrowser : words.onPhone;
-    return { icon: 'bell-check-outline', title: words.on, text };
+    const on = { icon: 'bell-check-outline', title: words.on } as const;
+    if (NEEDS_ALARMS) return { ...on, text: words.onAndroid, action: OPEN_ALARMS };
+    return { ...on, text: inBrowser ? words.onBrowser : words.onPhone };
   }
   const turnOn = { label: words.turnOn, testID: 'reminders-turn-on', onPress: ask };
   if (!isOff) return { icon: 'bell-outline', title: words.ask, action: turnOn };

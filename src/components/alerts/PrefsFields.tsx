@@ -9,6 +9,7 @@ import { useHere } from '../../hooks/useHere';
 import { t } from '../../i18n';
 import { prefsOf, type PrefsForm } from '../../lib/alerts/prefsForm';
 import { formatTime, type Here } from '../../lib/format/dates';
+import { cityOf } from '../../lib/timeZones';
 import { space } from '../../theme';
 import {
   Card,
@@ -90,7 +91,7 @@ export function PrefsFields({ control }: { control: Control<PrefsForm> }): React
             </Column>
           )}
         </Card>
-        <Text variant="meta">{words.zone(here.zone.replace(/^.*\//, '').replace(/_/g, ' '))}</Text>
+        <Text variant="meta">{words.zone(cityOf(here.zone))}</Text>
       </Section>
       <Section title={words.email}>
         <Card rows>

@@ -5,6 +5,7 @@ import type { RowStore } from '@porchnote/core/rowStore';
 import { daySpan, startOf, timingOf } from '@porchnote/core/schedule';
 import { addDays, dayOf } from '@porchnote/core/time';
 
+import { isJobOf } from '../listing/today';
 import type { Job } from '../views/job';
 import type { Scene } from './plan';
 
@@ -30,11 +31,6 @@ class DayIndex<V> {
   on(day: Day): V[] {
     return [...(this.days.get(day)?.values() ?? [])].flat();
   }
-}
-
-/** An item is its assignees' to do, or its creator's when it has none. */
-function fallsTo({ assigneeIds, createdBy }: Item, userId: string): boolean {
-  return assigneeIds.length > 0 ? assigneeIds.includes(userId) : createdBy === userId;
 }
 
 /** Gives the items that changed, or whose occurrences or reminders did, since it was last called. */
@@ -84,7 +80,7 @@ export class Agenda {
   }
 
   private file(scene: Scene, item: Item): void {
-    if (item.deletedAt || !fallsTo(item, scene.me.userId)) return;
+    if (item.deletedAt || !isJobOf(scene.me.userId, item)) return;
     for (const reminder of scene.rows.find('reminders', 'itemId', item.id)) {
       this.reminders.add(reminder.fireAt.slice(0, 10), item.id, reminder);
     }

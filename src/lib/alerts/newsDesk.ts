@@ -1,7 +1,7 @@
 // One household's news, kept from when it is heard until it is read. It is on disk because quiet
 // hours may hold it past a restart, and because its notification goes when its cause does.
 import { afterQuietHours } from '@porchnote/core/reminderTimes';
-import { addMs, DAY_MS, HOUR_MS } from '@porchnote/core/time';
+import { addMs, ascending, DAY_MS, HOUR_MS } from '@porchnote/core/time';
 
 import type { Shelf } from '../../store/shelf';
 import { ignore } from '../errors';
@@ -15,6 +15,8 @@ export interface WantedNews extends Wanted {
 
 const GRACE_MS = 12 * HOUR_MS;
 const KEEP_MS = 7 * DAY_MS;
+/** Android shows no more once an app has some 25 to 50 up, which would shut out a reminder. */
+const MOST_PLAIN_NOTES = 15;
 
 function wantedNews({ household, prefs }: Scene, news: News, telling: Telling): WantedNews {
   const { subjects, ...words } = telling;
@@ -41,8 +43,9 @@ export class NewsDesk {
 
   add(heard: readonly News[]): void {
     for (const news of heard) {
-      const earlier = news.kind === 'notes' ? (this.open.get(news.id)?.subjects ?? []) : [];
-      this.open.set(news.id, { ...news, subjects: [...new Set([...earlier, ...news.subjects])] });
+      const earlier = news.kind === 'notes' ? this.open.get(news.id) : undefined;
+      const subjects = [...new Set([...(earlier?.subjects ?? []), ...news.subjects])];
+      this.open.set(news.id, { ...news, subjects, mentions: news.mentions || earlier?.mentions });
     }
     this.save(heard.map(({ id }) => id));
   }
@@ -51,8 +54,13 @@ export class NewsDesk {
   review(scene: Scene): { wanted: WantedNews[]; outdated: string[] } {
     const wanted: WantedNews[] = [];
     const outdated: string[] = [];
-    for (const [id, news] of this.open) {
-      const telling = scene.now < addMs(news.heardAt, KEEP_MS) ? tellNews(scene, news) : null;
+    let room = MOST_PLAIN_NOTES;
+    for (const news of [...this.open.values()].sort((a, b) => ascending(b.heardAt, a.heardAt))) {
+      const { id } = news;
+      const isPlain = news.kind === 'notes' && !news.mentions;
+      const isDropped = (isPlain && room === 0) || addMs(news.heardAt, KEEP_MS) <= scene.now;
+      const telling = isDropped ? null : tellNews(scene, news);
+      if (telling && isPlain) room -= 1;
       if (telling?.subjects.length !== news.subjects.length) outdated.push(id);
       if (telling) {
         this.open.set(id, { ...news, subjects: telling.subjects });

@@ -1,6 +1,7 @@
 // Picks out of a pull the things that this person should be told of.
 import { isManager } from '@porchnote/core/access';
 import { briefingVersion } from '@porchnote/core/briefing';
+import { seriesKey } from '@porchnote/core/ids';
 import type { CaregiverInfo, Instant, Note, StepTick } from '@porchnote/core/model';
 import { readsDifferently } from '@porchnote/core/ops/briefingCopies';
 
@@ -16,6 +17,8 @@ export interface News {
   itemId: string;
   /** The ids of its notes or ticks, or the briefing's version. */
   subjects: string[];
+  /** One of its notes mentions this person. */
+  mentions?: boolean;
   heardAt: Instant;
 }
 
@@ -40,8 +43,8 @@ function inNote(scene: Scene, note: Note, before: Note | undefined, gained: Gain
   const follows = (): boolean =>
     [item.createdBy, ...item.assigneeIds].includes(me.userId) ||
     notesOf(rows, item).some(({ authorId }) => authorId === me.userId);
-  const id = `notes/${item.seriesId ?? item.id}`;
-  return mentions || (isNew && follows()) ? [{ id, kind: 'notes', ...about }] : [];
+  const id = `notes/${seriesKey(item)}`;
+  return mentions || (isNew && follows()) ? [{ id, kind: 'notes', mentions, ...about }] : [];
 }
 
 function inBriefing({ rows, me }: Scene, info: CaregiverInfo): Spotted[] {

@@ -10,6 +10,7 @@ interface Carried {
   path: string;
 }
 
+const ICON = '/icons/192.png';
 const PERMISSIONS = { granted: 'granted', default: 'askable', denied: 'denied' } as const;
 
 function pathOf({ opens }: LocalNotification): string {
@@ -60,7 +61,7 @@ export function browserPush(): PushGateway {
       const { id, kind, title, body } = notification;
       const data: Carried = { notification, path: pathOf(notification) };
       const requireInteraction = kind === 'urgent';
-      const options = { body, data, tag: id, renotify: true, requireInteraction };
+      const options = { body, data, icon: ICON, tag: id, renotify: true, requireInteraction };
       const registration = await workers?.getRegistration();
       if (registration?.active) await registration.showNotification(title, options);
       else showFromPage(notification, options);
