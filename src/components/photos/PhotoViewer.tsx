@@ -37,6 +37,7 @@ export function PhotoViewer({ slides, firstId, onClose }: PhotoViewerProps): Rea
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const pager = useRef<ScrollView>(null);
+  const drawnWidth = useRef(0);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [page, setPage] = useState(() => slides.findIndex(({ id }) => id === firstId));
   const within = (wanted: number): number => Math.max(0, Math.min(slides.length - 1, wanted));
@@ -45,7 +46,7 @@ export function PhotoViewer({ slides, firstId, onClose }: PhotoViewerProps): Rea
 
   function turnTo(wanted: number): void {
     setPage(wanted);
-    pager.current?.scrollTo({ x: wanted * size.width, animated: false });
+    pager.current?.scrollTo({ x: wanted * drawnWidth.current, animated: false });
   }
   // Past either end it starts over, so that no button is disabled while it has the focus.
   const step = (by: number): void => turnTo((index + by + slides.length) % slides.length);
@@ -106,11 +107,14 @@ export function PhotoViewer({ slides, firstId, onClose }: PhotoViewerProps): Rea
           onLayout={({ nativeEvent: { layout } }) =>
             setSize({ width: layout.width, height: layout.height })
           }
-          onContentSizeChange={() => turnTo(index)}
+          onContentSizeChange={(width) => {
+            drawnWidth.current = width / slides.length;
+            turnTo(index);
+          }}
           onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
             // While the phone is being turned, the offset still belongs to the old width.
-            if (Math.abs(layoutMeasurement.width - size.width) > 1) return;
-            setPage(Math.round(contentOffset.x / size.width));
+            if (Math.abs(layoutMeasurement.width - drawnWidth.current) > 1) return;
+            setPage(Math.round(contentOffset.x / drawnWidth.current));
           }}
         >
           {size.width > 0 &&

@@ -8,7 +8,8 @@ import { Icon, Touchable } from '../../ui';
 import type { Slide } from './slides';
 import { useSending } from './useQueued';
 
-const EDGE = 88;
+/** Four fit across a phone that is 360 points wide. */
+const EDGE = 76;
 
 interface ThumbnailProps {
   slide: Slide;
