@@ -69,7 +69,7 @@ export function PermissionCard({ push, testID, onDismiss }: PermissionCardProps)
     <Card testID={testID} style={[styles.card, onDismiss && styles.dismissible]}>
       <Row gap="none">
         <Icon name={icon} tone={push.permission === 'granted' ? 'done' : 'secondary'} />
-        <Row fill wrap gap="xs" style={styles.middle}>
+        <Row fill wrap style={styles.middle}>
           <Column gap="none" style={styles.words}>
             <Text variant="row">{title}</Text>
             {!!text && <Text variant="meta">{text}</Text>}
