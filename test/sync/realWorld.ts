@@ -8,8 +8,9 @@ import { signUp } from '../support/client';
 // Node 20 has none of its own.
 globalThis.WebSocket ??= WebSocket;
 
-export function realWorld() {
-  const server = serverForFile();
+export const realWorld = () => worldOf(serverForFile());
+
+export function worldOf(server) {
   return {
     server,
     ports: (clock) => serverPorts(server.url, clock),
@@ -17,6 +18,7 @@ export function realWorld() {
     inviteToken: (email) => server.mailbox.inviteToken(email),
     code: (email) => server.mailbox.code(email),
     purge: () => server.runJobs(),
+    sql: (text, values) => server.database.sql(text, values),
     /** Time passes for the server and these apps alike, without firing their timers. */
     pass(ms, apps) {
       server.clock.advance(ms);
