@@ -42,8 +42,14 @@ export function idList(max: number): z.ZodType<string[], string[]> {
     .transform((ids) => [...new Set(ids)]);
 }
 
-export const instant = z.iso
-  .datetime({ offset: true, error: 'This is not a date and time.' })
+export const instant = z
+  .union(
+    [
+      z.iso.datetime({ offset: true }),
+      z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+    ],
+    'This is not a date and time.',
+  )
   .refine(inYears, YEARS)
   .transform((value) => new Date(value).toISOString());
 
@@ -71,8 +77,9 @@ export const signInCode = z
   .transform((value) => value.normalize('NFKC').replace(/[\s-]/g, ''))
   .pipe(z.string().regex(/^\d{6}$/, 'Enter the 6 digits from the e-mail.'));
 
-/** One line that names the field and the cause. */
+/** One line that names the field and the cause. It may quote a key that the sender made up. */
 export function describeProblem(error: Pick<z.ZodError, 'issues'>): string {
   const [issue] = error.issues;
-  return [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
+  const line = [issue?.path.join('.'), issue?.message].filter(Boolean).join(': ');
+  return line.slice(0, 200).replace(new RegExp(UNSTORABLE, 'gu'), '?');
 }

@@ -21,7 +21,7 @@ import { forbidden, invalid, parsed, Refusal, Transaction } from './transaction'
 import type { Alert, Context, Rule, Write } from './transaction';
 
 /** The ops that each synced table takes. A table with none is written by the server alone. */
-const RULES = {
+export const RULES = {
   households: householdRules,
   memberships: null,
   invites: null,
