@@ -1,9 +1,10 @@
-// Compiles the server to dist/server. Its libraries are loaded from the root's node_modules, except
-// core, which is TypeScript source, and ws, of which the root holds React Native's older version.
+// Compiles the server to dist/server, or to the folder given. Its libraries are loaded from the
+// root's node_modules, except core, which is TypeScript source, and ws, of which the root holds
+// React Native's older version.
 import { cp, readFile, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 
-const OUT = '../dist/server';
+const OUT = process.argv[2] ?? '../dist/server';
 const BUNDLED = ['@porchnote/core', 'ws'];
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
