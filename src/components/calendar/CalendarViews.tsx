@@ -1,7 +1,7 @@
 // The month with its chosen day beneath, and the agenda that runs on from that day.
 import type { Day } from '@porchnote/core/model';
 import { addDays, daysBetween } from '@porchnote/core/time';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useMembers, useSyncStatus, useToday } from '../../hooks';
@@ -13,6 +13,7 @@ import { describeDay, formatDay } from '../../lib/format/dates';
 import { namesOf } from '../../lib/format/people';
 import { calendarListing, monthGrid, type CalendarDay } from '../../lib/listing/calendar';
 import type { DayRange } from '../../lib/listing/dated';
+import type { ListedGroup } from '../../lib/listing/listed';
 import { space } from '../../theme';
 import { Button, EmptyState, Loading } from '../../ui';
 import { DayHeading } from '../items/DayHeading';
@@ -20,6 +21,7 @@ import { JobList, type JobSection } from '../items/JobList';
 import { MonthGrid } from './MonthGrid';
 
 const AGENDA_DAYS = 31;
+const ROWS_UNDER_MONTH = 5;
 
 interface ViewProps {
   day: Day;
@@ -41,7 +43,7 @@ function useNames(userIds: readonly string[]): string {
   return namesOf(useMembers().filter(({ userId }) => userIds.includes(userId)));
 }
 
-function sectionOf({ key, jobs }: CalendarDay, today: Day, free?: string): JobSection {
+function sectionOf({ key, jobs }: ListedGroup, today: Day, free?: string): JobSection {
   const date = formatDay(key, 'long');
   const isNear = Math.abs(daysBetween(today, key)) <= 1;
   const title = isNear ? t.calendar.nearDay(describeDay(key, today), date) : date;
@@ -60,12 +62,15 @@ export function MonthView({
   const names = useNames(userIds);
   const nothing = names ? t.calendar.freeDayFor(names) : t.calendar.freeDay;
   const free = useSyncStatus().firstSyncDone ? nothing : t.today.loading;
+  // Only a few rows fit under the month, so a new day shows those without waiting for the rest.
+  const most = useDeferredValue(day) === day ? Infinity : ROWS_UNDER_MONTH;
+  const sections = days
+    .filter(({ key }) => key === day)
+    .map(({ key, jobs }) => sectionOf({ key, jobs: jobs.slice(0, most) }, today, free));
   return (
     <JobList
       testID="calendar-day"
-      sections={days
-        .filter(({ key }) => key === day)
-        .map((chosen) => sectionOf(chosen, today, free))}
+      sections={sections}
       header={
         <View style={styles.month}>
           <MonthGrid days={days} chosen={day} today={today} onChoose={onChoose} />

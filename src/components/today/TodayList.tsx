@@ -1,5 +1,5 @@
 import { isManager } from '@porchnote/core/access';
-import { useNavigation } from '@react-navigation/native';
+import { TabActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -55,7 +55,7 @@ function UndatedPointer({ count }: { count: number }): ReactElement {
         meta={t.today.undatedHint}
         chevron
         testID="today-undated"
-        onPress={() => navigation.navigate('Tabs', { screen: 'Lists' })}
+        onPress={() => navigation.dispatch(TabActions.jumpTo('Lists'))}
       />
     </Card>
   );
