@@ -5,6 +5,7 @@ import type { Change } from '@porchnote/core/ops/apply';
 import { t } from '../i18n';
 import { describeMoment } from '../lib/format/dates';
 import { nameOf } from '../lib/format/people';
+import { dayHasCome } from '../lib/views/briefing';
 import { placeOf, type Job } from '../lib/views/job';
 import { tickedSteps, type StepState } from '../lib/views/routine';
 import { choose, confirm } from '../ui';
@@ -56,7 +57,10 @@ export function useSetStep(job: Job): (step: RoutineStep, done: boolean) => Prom
   const newId = useNewId();
   const describe = useDescribeTick();
   const me = useMe();
+  const here = useHere();
   return async (step, done) => {
+    // A dose ticked on the wrong date would be given twice today, and skipped on that date.
+    if (done && !dayHasCome(job, here) && !(await confirm(t.briefing.tickEarly))) return;
     const all = rows.find('stepTicks', 'occurrenceId', job.occurrence.id);
     const state = tickedSteps(all).find((ticked) => ticked.step.id === step.id);
     if (done) {

@@ -58,6 +58,11 @@ export const briefing = {
   tickedAs: (tick: string, text: string): string => `${tick}, when it said “${text}”`,
   notAssigned:
     'You can read this briefing. Ticking steps and logging are for the people assigned to the event.',
+  tickEarly: {
+    title: 'This event isn’t today',
+    message: 'On its day, this step will show as already done.',
+    confirmLabel: 'Tick it anyway',
+  },
   undoDose: {
     title: 'Undo this medicine?',
     message: (text: string, tick: string): string =>

@@ -1,7 +1,8 @@
 // A small form in a sheet. A failed save is explained beside its button, and loses nothing.
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { errorMessage } from '../../hooks';
+import { useTask } from '../../hooks/useTask';
 import { t } from '../../i18n';
 import { Button, Notice, Sheet } from '../../ui';
 
@@ -21,17 +22,14 @@ export function FormSheet({
   ...sheet
 }: FormSheetProps): ReactElement {
   const [failure, setFailure] = useState<string>();
-  const saving = useRef(false);
+  const { run } = useTask();
   const save = async (): Promise<void> => {
-    if (saving.current) return;
-    saving.current = true;
     setFailure(undefined);
     try {
       await onSave();
     } catch (error) {
       setFailure(errorMessage(error));
     }
-    saving.current = false;
   };
   return (
     <Sheet
@@ -39,7 +37,7 @@ export function FormSheet({
       footer={
         <>
           {!!failure && <Notice tone="alert" text={failure} testID={`${sheet.testID}-error`} />}
-          <Button label={saveLabel} testID={`${sheet.testID}-save`} onPress={save} />
+          <Button label={saveLabel} testID={`${sheet.testID}-save`} onPress={() => run(save)} />
         </>
       }
     />
