@@ -10,8 +10,8 @@ export const briefing = {
   goneText: 'It was removed, or it isn’t shared with you.',
   notAnEvent: 'Only an event can have a caregiver briefing.',
   toToday: 'Go to Today',
-  toEvent: 'Open the event and its notes',
-  yours: (title: string): string => `Your briefing: ${title}`,
+  toEvent: 'Event and notes',
+  yours: (title: string): string => `Briefing: ${title}`,
 
   sections: {
     emergency: 'Emergency',
@@ -92,8 +92,7 @@ export const briefing = {
     saveIncident: 'Log it and alert the family',
     saved: (kind: string): string => `${kind} logged`,
     incidentSaved: 'Incident logged',
-    alerted: (names: string): string =>
-      `Porchnote is alerting ${names}, by e-mail too. If it’s urgent, call.`,
+    alerted: (names: string): string => `Porchnote is alerting ${names}. If it’s urgent, call.`,
     notAlerted: 'This hasn’t been sent yet, so nobody has been alerted. If it’s urgent, call.',
     noNumbers: 'This briefing has no phone numbers.',
   },
@@ -108,6 +107,7 @@ export const briefing = {
     medicine: 'Medicine',
     done: 'Done',
     notDone: 'Not done',
+    toDo: 'Still to do',
     notGiven: 'Not ticked as given',
     log: 'Log',
     photos: 'Photos',

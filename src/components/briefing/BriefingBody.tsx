@@ -1,18 +1,24 @@
 import type { BriefingSection } from '@porchnote/core/model';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useMyReading, type Briefed } from '../../hooks/useBriefing';
+import { space } from '../../theme';
 import { ContactsSection } from './ContactsSection';
 import { EmergencyCard } from './EmergencyCard';
 import type { SectionProps } from './parts';
 import { PeopleSection } from './PeopleSection';
 import { RoutineSection } from './RoutineSection';
 
-/** All that "Got it" confirms. Notices go under the emergency card, which nothing may push down. */
-export function BriefingBody({
-  notices,
-  ...briefed
-}: Briefed & { notices?: ReactNode }): ReactElement {
+interface BriefingBodyProps extends Briefed {
+  /** They go under the emergency card, which nothing may push down. */
+  notices?: ReactNode;
+  /** Marks where the routine begins. */
+  routineRef?: Ref<View>;
+}
+
+/** All that "Got it" confirms. */
+export function BriefingBody({ notices, routineRef, ...briefed }: BriefingBodyProps): ReactElement {
   const { changed } = useMyReading(briefed);
   const of = (section: BriefingSection): SectionProps => ({
     ...briefed,
@@ -24,7 +30,10 @@ export function BriefingBody({
       {notices}
       <ContactsSection {...of('contacts')} />
       <PeopleSection {...of('people')} />
+      <View ref={routineRef} collapsable={false} style={styles.mark} />
       <RoutineSection {...of('routines')} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ mark: { marginBottom: -space.md } });

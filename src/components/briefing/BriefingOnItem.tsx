@@ -39,7 +39,15 @@ function EventBriefing({ job }: { job: Job }): ReactElement | null {
   const manages = isManager(useMe());
   const info = useBriefing(job.item);
   const over = isOccurrenceOver(job.item, job.occurrence, useHere().zone, useNow());
-  if (!info) return manages ? <Invitation job={job} /> : null;
+  if (!info) {
+    // What was given and logged outlasts a briefing that is cleared.
+    return (
+      <>
+        {manages && <Invitation job={job} />}
+        <HandBack job={job} />
+      </>
+    );
+  }
   return (
     <Column testID="briefing-on-item">
       <DoubleDoses job={job} />
@@ -50,7 +58,7 @@ function EventBriefing({ job }: { job: Job }): ReactElement | null {
           {!over && <GotIt job={job} info={info} />}
         </ReadingSize>
       )}
-      {!over && <QuickLog job={job} info={info} />}
+      {!over && <QuickLog job={job} info={info} oneLine={manages} />}
       <HandBack key={job.occurrence.id} job={job} />
     </Column>
   );

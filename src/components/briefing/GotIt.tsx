@@ -18,8 +18,14 @@ export function describeReading({ read, changed }: MyReading, here: Here): strin
   );
 }
 
+interface GotItProps extends Briefed {
+  beside?: ReactNode;
+  /** Takes the button's place while there is nothing to confirm. */
+  instead?: ReactNode;
+}
+
 /** Asks the reader to confirm, and again after each change. Its last writer isn't asked. */
-export function GotIt({ beside, ...briefed }: Briefed & { beside?: ReactNode }): ReactElement {
+export function GotIt({ beside, instead, ...briefed }: GotItProps): ReactElement {
   const me = useMe();
   const here = useHere();
   const reading = useMyReading(briefed);
@@ -39,8 +45,10 @@ export function GotIt({ beside, ...briefed }: Briefed & { beside?: ReactNode }):
         </Row>
       )}
       <Row wrap>
-        {!!beside && <Column style={styles.beside}>{beside}</Column>}
-        {!upToDate && !wroteIt && (
+        {beside}
+        {upToDate || wroteIt ? (
+          instead
+        ) : (
           <Button
             label={t.briefing.gotIt}
             testID="got-it"
@@ -53,7 +61,4 @@ export function GotIt({ beside, ...briefed }: Briefed & { beside?: ReactNode }):
   );
 }
 
-const styles = StyleSheet.create({
-  beside: { flexGrow: 1, maxWidth: '100%' },
-  confirm: { flexGrow: 6 },
-});
+const styles = StyleSheet.create({ confirm: { flexGrow: 6 } });

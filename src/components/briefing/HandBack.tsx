@@ -47,7 +47,7 @@ function Fact({ icon, tone, title, meta, children }: FactProps): ReactElement {
   );
 }
 
-function StepFact({ step, ticks }: StepState): ReactElement {
+function StepFact({ step, ticks, ended }: StepState & { ended: boolean }): ReactElement {
   const who = t.schedule.list(ticks.map(useDescribeTick()));
   const { text, isMedicine, time } = step;
   if (ticks.length === 0) {
@@ -56,8 +56,8 @@ function StepFact({ step, ticks }: StepState): ReactElement {
       .join(' · ');
     return (
       <Fact
-        icon="circle-outline"
-        tone={isMedicine ? 'alert' : 'secondary'}
+        icon={ended ? 'close-circle-outline' : 'clock-outline'}
+        tone={isMedicine && ended ? 'alert' : 'secondary'}
         title={text}
         meta={meta}
       />
@@ -100,9 +100,9 @@ function headline({ stepsDone, stepCount, log }: HandBackSummary): string {
     .join(' · ');
 }
 
-function groupsOf(summary: HandBackSummary): ReactElement[] {
+function groupsOf(summary: HandBackSummary, ended: boolean): ReactElement[] {
   const steps = (states: StepState[]): ReactElement[] =>
-    states.map((state) => <StepFact key={state.step.id} {...state} />);
+    states.map((state) => <StepFact key={state.step.id} {...state} ended={ended} />);
   const entries = (log: LogEntry[]): ReactElement[] =>
     log.map((entry) => <LogFact key={entry.id} entry={entry} />);
   const doses = summary.log.filter(({ logKind }) => logKind === 'medicine');
@@ -113,7 +113,7 @@ function groupsOf(summary: HandBackSummary): ReactElement[] {
     // A dose outside the routine is in the log too, but a parent looks for every dose here.
     ['medicine', [...steps(summary.medicine), ...entries(doses)]],
     ['done', steps(summary.done)],
-    ['notDone', steps(summary.notDone)],
+    [ended ? 'notDone' : 'toDo', steps(summary.notDone)],
     ['log', entries(summary.log)],
     ['photos', photos],
   ] as const;
@@ -156,7 +156,7 @@ export function HandBack({ job }: { job: Job }): ReactElement | null {
         testID="hand-back-toggle"
         onPress={() => setOpen(!open)}
       />
-      {open && groupsOf(summary)}
+      {open && groupsOf(summary, ended)}
     </Card>
   );
 }

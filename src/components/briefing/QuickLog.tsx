@@ -12,14 +12,19 @@ import { LOG_ICONS } from '../../lib/views/logKinds';
 import { Chip, ChipRow, Section } from '../../ui';
 import { LogSheet } from './LogSheet';
 
-export function QuickLog({ job, info }: Briefed): ReactElement | null {
+/** `oneLine` takes less room, for someone who is unlikely to be the one logging. */
+export function QuickLog({
+  job,
+  info,
+  oneLine,
+}: Briefed & { oneLine?: boolean }): ReactElement | null {
   const [open, setOpen] = useState<LogKind>();
   const me = useMe();
   const here = useHere();
   if (!canWorkOn(me, job.item) || !dayHasCome(job, here)) return null;
   return (
     <Section title={t.briefing.log.title} testID="quick-log">
-      <ChipRow label={t.briefing.log.title}>
+      <ChipRow label={t.briefing.log.title} scroll={oneLine}>
         {LOG_KINDS.map((kind) => (
           <Chip
             key={kind}

@@ -51,7 +51,8 @@ section { margin-top: 12pt; }
 .emergency h2 { color: ${ink.alert}; border: 0; padding: 0; }
 .columns { display: flex; gap: 20pt; }
 .columns > * { flex: 1; min-width: 0; }
-.columns > :empty { display: none; }
+.pairs { display: grid; grid-template-columns: repeat(auto-fit, minmax(40%, 1fr)); column-gap: 20pt; }
+.pairs > .entry { border: 0; }
 .line { display: flex; gap: 7pt; align-items: baseline; }
 .line p { flex: 1; }
 .box { flex: none; width: 10pt; height: 10pt; border: 1pt solid; border-radius: 2pt; }
@@ -114,7 +115,11 @@ export function briefingSheet(job: Job, info: CaregiverInfo, zone: string, now: 
   );
   const people = section(
     'people',
-    info.people.map((person) => personEntry(person, dayOf(now, zone))),
+    info.people.length > 0 &&
+      tag(
+        'div.pairs',
+        info.people.map((person) => personEntry(person, dayOf(now, zone))),
+      ),
   );
   const routines = section(
     'routines',
@@ -126,7 +131,8 @@ export function briefingSheet(job: Job, info: CaregiverInfo, zone: string, now: 
     tag('h1', job.item.title),
     tag('p.soft', describeTiming(timingOf(job.item, job.occurrence, zone), onPaper)),
     emergency,
-    tag('div.columns', tag('div', contacts, people), tag('div', routines)),
+    tag('div.columns', contacts, routines),
+    people,
     tag('footer.soft', words.sheet.printed(describeMoment(now, onPaper))),
   );
   const head = `<meta charset="utf-8">${render(tag('title', job.item.title))}<style>${STYLE}</style>`;
