@@ -76,7 +76,8 @@ export function AddressStep({
           <Text variant="header" heading={2}>
             {joining ? words.toJoin(joining) : withPassword ? words.signIn : words.title}
           </Text>
-          <CredentialsForm>
+          {/* A password manager pairs only fields that appear together. */}
+          <CredentialsForm key={String(withPassword)}>
             <FormField
               {...INPUTS.ownEmail}
               {...(withPassword

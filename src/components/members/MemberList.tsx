@@ -1,4 +1,4 @@
-import type { Membership } from '@porchnote/core/model';
+import { ROLES, type Membership } from '@porchnote/core/model';
 import { dayOf } from '@porchnote/core/time';
 import type { ReactElement } from 'react';
 
@@ -40,9 +40,10 @@ function MemberRow({ member }: { member: Membership }): ReactElement {
 }
 
 export function MemberList(): ReactElement {
+  const byRole = [...useMembers()].sort((a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role));
   return (
     <Card rows>
-      {useMembers().map((member) => (
+      {byRole.map((member) => (
         <MemberRow key={member.id} member={member} />
       ))}
     </Card>
