@@ -5,6 +5,7 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/nativeParts.ts'],
     transformIgnorePatterns: [
       'node_modules/(?!(.*react-native|.*expo|@react-navigation|@shopify|standard-navigation|uuid))',
     ],
