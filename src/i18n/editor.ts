@@ -143,6 +143,8 @@ export const editor = {
     coverHint: (day: string): string => `${day} becomes an item of its own.`,
     future: 'This and all future dates',
     fromThen: (repeat: string, day: string): string => `${repeat}, starting ${day}.`,
+    afterThis: (repeat: string): string => `${repeat} after this date.`,
+    stops: 'It stops repeating.',
     futureHint: 'Earlier dates stay as they are.',
     stillSeen: (names: string): string =>
       `Earlier dates stay as they are, and ${names} can still see them.`,

@@ -200,6 +200,24 @@ describe('editing a repeat', () => {
     expect([item, saved.item].map(({ id }) => on('attachments', id).length)).toEqual([1, 0]);
   });
 
+  test('"all future" from a date that was moved keeps that date where it is', () => {
+    const { open, item, at, occurrences } = weekly();
+    open(item.id, THIRD).save({ when: { day: '2027-01-23' } }, 'once');
+    const saved = open(item.id, THIRD).save({ when: { time: '19:00' } }, 'future');
+    expect(saved.occurrence.overrideStartAt).toBe(at('2027-01-23', '19:00'));
+    expect(occurrences(saved.item.id)[1].occursAt).toBe(at('2027-01-29', '19:00'));
+  });
+
+  test('"only this date" with other people makes it an item of its own', () => {
+    const { open, item, at, rosa } = weekly();
+    const saved = open(item.id, THIRD).save({ assigneeIds: [rosa.id] }, 'cover');
+    expect(saved.item).toMatchObject({
+      seriesId: null,
+      assigneeIds: [rosa.id],
+      startAt: at(THIRD, '18:00'),
+    });
+  });
+
   test('lands on the part that someone else split off meanwhile', () => {
     const { open, item, rows, dan } = weekly();
     const { form, save } = open(item.id, THIRD);

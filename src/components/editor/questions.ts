@@ -2,20 +2,23 @@
 import type { RowReader } from '@porchnote/core/tables';
 
 import { t } from '../../i18n';
-import type { Edit, Scope } from '../../lib/editor/changes';
+import { isOffItsRepeat, type Edit, type Scope } from '../../lib/editor/changes';
 import { exposedBy, readerChanges, scopesFor, scopeToApply } from '../../lib/editor/reach';
 import { chosenRepeat, firstDaysOf } from '../../lib/editor/when';
 import { describeRepeat, formatDay } from '../../lib/format/dates';
 import { namesOf } from '../../lib/format/people';
 import { choose, confirm, type ChoiceOption } from '../../ui';
 
-/** Spelled out, since a date that was moved off the repeat's days is not one of them. */
-function describeFuture({ to: { when } }: Edit): string[] {
+/** How the series goes on, which a moved date or a changed repeat leaves in doubt. */
+function describeFuture(edit: Edit): string {
+  const words = t.editor.scope;
+  const { when } = edit.to;
   const repeat = chosenRepeat(when);
-  const [first] = firstDaysOf(when, 1);
-  return repeat && first
-    ? [t.editor.scope.fromThen(describeRepeat(repeat), formatDay(first, 'date'))]
-    : [];
+  if (!repeat) return words.stops;
+  const [first = when.day] = firstDaysOf(when, 1);
+  return isOffItsRepeat(edit)
+    ? words.afterThis(describeRepeat(repeat))
+    : words.fromThen(describeRepeat(repeat), formatDay(first, 'date'));
 }
 
 /** Which dates the edit is for, or null if the person goes back to the form. */
@@ -35,7 +38,7 @@ export async function askScope(rows: RowReader, edit: Edit): Promise<Scope | nul
       icon: 'calendar-arrow-right',
       label: words.future,
       hint: [
-        ...describeFuture(edit),
+        describeFuture(edit),
         staysSeen ? words.stillSeen(namesOf(lost)) : words.futureHint,
       ].join(' '),
     },

@@ -12,7 +12,7 @@ import type { z } from 'zod';
 import type { Job } from '../views/job';
 import { checklistChanges, entriesToSave } from './checklist';
 import { BLANK_FORM, changedTexts, type ItemForm } from './form';
-import { sameSchedule, scheduleOf } from './when';
+import { firstDaysOf, sameSchedule, scheduleOf, withDay } from './when';
 
 export type ItemPatch = z.input<typeof itemPatch>;
 
@@ -42,6 +42,16 @@ export function heldNow(rows: RowReader, { item, occurrence }: Job): Job | null 
 /** The day of the series that the edit starts from. */
 export function editedDay({ job, from }: Edit): Day {
   return job.occurrence.day ?? from.when.day;
+}
+
+/**
+ * The form shows a date that its unchanged repeat doesn't fall on: Monday's, moved to Tuesday. The
+ * series then goes on from that Monday, with the one date moved, or the date would be lost.
+ */
+export function isOffItsRepeat({ job: { occurrence }, from, to, zone }: Edit): boolean {
+  const ruleOf = ({ kind, when }: ItemForm) => scheduleOf(kind, when, zone).recurrence;
+  if (!occurrence.day || occurrence.status === 'skipped' || !ruleOf(to)) return false;
+  return ruleOf(to) === ruleOf(from) && firstDaysOf(to.when, 1)[0] !== to.when.day;
 }
 
 export function savedItemId({ job, newId }: Edit, scope: Scope): string {
@@ -123,33 +133,35 @@ function contextChanges(
   ];
 }
 
+function dateMove({ job: { occurrence }, to, zone }: Edit, itemId: string): Change {
+  const { id, day, occursAt } = occurrence;
+  const start = anchorOf({ kind: to.kind, ...scheduleOf(to.kind, to.when, zone) });
+  const overrideStartAt = start === occursAt ? null : start;
+  return { table: 'occurrences', op: 'update', payload: { id, itemId, day, overrideStartAt } };
+}
+
 function itemChanges(edit: Edit, scope: Scope): Change[] {
   const { job, from, to, zone, newId } = edit;
   const { id } = job.item;
-  const { id: occurrenceId, day } = job.occurrence;
-  const patch = patchOf(from, to, zone);
-  switch (scope) {
-    case 'whole':
-      return Object.keys(patch).length > 0
-        ? [{ table: 'items', op: 'update', payload: { ...patch, id } }]
-        : [];
-    case 'future':
-      return [
-        { table: 'items', op: 'split', payload: { ...patch, id, newId, day: editedDay(edit) } },
-      ];
-    case 'cover': {
-      const { assigneeIds } = to;
-      return [
-        { table: 'items', op: 'cover', payload: { id, newId, occurrenceId, day, assigneeIds } },
-      ];
-    }
-    case 'once': {
-      const start = anchorOf({ kind: to.kind, ...scheduleOf(to.kind, to.when, zone) });
-      const overrideStartAt = start === job.occurrence.occursAt ? null : start;
-      const payload = { id: occurrenceId, itemId: id, day, overrideStartAt };
-      return [{ table: 'occurrences', op: 'update', payload }];
-    }
+  const day = editedDay(edit);
+  if (scope === 'once') return [dateMove(edit, id)];
+  if (scope === 'cover') {
+    return [
+      { table: 'items', op: 'cover', payload: { id, newId, day, assigneeIds: to.assigneeIds } },
+    ];
   }
+
+  const patch = patchOf(from, to, zone);
+  if (scope === 'whole' && Object.keys(patch).length === 0) return [];
+  const saving = (fields: ItemPatch): Change =>
+    scope === 'whole'
+      ? { table: 'items', op: 'update', payload: { ...fields, id } }
+      : { table: 'items', op: 'split', payload: { ...fields, id, newId, day } };
+  if (!('startAt' in patch && isOffItsRepeat(edit))) return [saving(patch)];
+  return [
+    saving({ ...patch, ...scheduleOf(to.kind, withDay(to.when, day), zone) }),
+    dateMove(edit, savedItemId(edit, scope)),
+  ];
 }
 
 export function editChanges(rows: RowReader, edit: Edit, scope: Scope): Change[] {

@@ -7,7 +7,7 @@ import { dayOf } from '@porchnote/core/time';
 
 import { hasBriefing } from '../views/briefing';
 import { linkTo, type JobLink } from '../views/job';
-import { editedDay, patchOf, savedItemId, type Edit, type Scope } from './changes';
+import { editedDay, isOffItsRepeat, patchOf, savedItemId, type Edit, type Scope } from './changes';
 import { checklistChanged } from './checklist';
 import { onlyStartMoved } from './when';
 
@@ -96,7 +96,7 @@ export function exposedBy(
 /** Where the edited date is to be found, given the rows after the save. */
 export function linkAfter(rows: RowReader, edit: Edit, scope: Scope): JobLink {
   const { job, from, to, zone } = edit;
-  const moved = 'startAt' in patchOf(from, to, zone);
+  const moved = 'startAt' in patchOf(from, to, zone) && !isOffItsRepeat(edit);
   if (scope === 'once' || (scope === 'whole' && !moved)) return linkTo(job);
   const itemId = savedItemId(edit, scope);
   const item = rows.get('items', itemId);
