@@ -20,7 +20,10 @@ export function ItemEditorScreen({ route, navigation }: ScreenProps<'ItemEditor'
   function showItem(link: JobLink): void {
     if (templateId) markAdded({ [templateId]: link.itemId });
     const { routes, index } = navigation.getState();
-    if (itemId && routes[index - 1]?.name === 'Item') navigation.popTo('Item', link);
+    const below = routes[index - 1]?.name;
+    if (below === 'Item' && itemId) navigation.popTo('Item', link);
+    // A half-written briefing sent the person here to give its event a date.
+    else if (below === 'BriefingEditor' && itemId === link.itemId) navigation.goBack();
     else navigation.replace('Item', link);
   }
 

@@ -3,6 +3,7 @@ import { useFormState } from 'react-hook-form';
 
 import { useHere } from '../../hooks/useHere';
 import { t } from '../../i18n';
+import { firstWeekday } from '../../lib/device/week';
 import type { ItemForm } from '../../lib/editor/form';
 import {
   chosenRepeat,
@@ -17,7 +18,7 @@ import { Caption, Chip, ChipRow, Field, TextField } from '../../ui';
 import { Fold } from './Fold';
 import { useItemField } from './useItemField';
 
-const WEEK = [0, 1, 2, 3, 4, 5, 6];
+const WEEK = Array.from({ length: 7 }, (_, index) => (firstWeekday() + index) % 7);
 const SHORTEST_MONTH = 28;
 const DAYS_SHOWN = 3;
 

@@ -2,7 +2,8 @@
 import { derivedId } from '@porchnote/core/ids';
 import type { Change } from '@porchnote/core/ops/apply';
 import type { RowReader } from '@porchnote/core/tables';
-import { ascending } from '@porchnote/core/time';
+
+import { byPosition } from '../views/checklist';
 
 export interface Entry {
   text: string;
@@ -28,7 +29,7 @@ export function entriesFrom(lines: string): Entry[] {
 
 export function entriesOn(rows: RowReader, itemId: string): Entry[] {
   return [...rows.find('checklistEntries', 'itemId', itemId)]
-    .sort((a, b) => a.position - b.position || ascending(a.entryKey, b.entryKey))
+    .sort(byPosition)
     .map(({ entryKey, text, position }) => ({ text, saved: { entryKey, text, position } }));
 }
 
