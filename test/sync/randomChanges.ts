@@ -7,6 +7,12 @@ import type { Dice } from '../support/dice';
 const RULES = [null, null, 'FREQ=DAILY;INTERVAL=9', 'FREQ=WEEKLY;BYDAY=MO', 'FREQ=MONTHLY'];
 const VISIBILITIES = ['household', 'assignees', 'assignees', 'assignees', 'managers', 'private'];
 
+/** The same change as someone else would make it, with new ids for whatever it creates. */
+export function rivalOf({ table, op, payload }) {
+  const fresh = op === 'insert' ? 'id' : 'newId';
+  return { table, op, payload: { ...payload, ...(fresh in payload && { [fresh]: randomUUID() }) } };
+}
+
 export function changeMaker({ below, oneIn, pick, some }: Dice, userIds: string[]) {
   const deleted = [];
   let count = 0;
