@@ -1,6 +1,6 @@
 // One job's page: what is needed to do it, and the thread about it.
 import { canWorkOn } from '@porchnote/core/access';
-import { seriesKey } from '@porchnote/core/ids';
+import { seriesIdOf } from '@porchnote/core/ids';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 
@@ -10,11 +10,10 @@ import { JobHead } from '../../src/components/detail/JobHead';
 import { RemovedItem } from '../../src/components/detail/RemovedItem';
 import { Composer } from '../../src/components/notes/Composer';
 import { NoteMenu } from '../../src/components/notes/NoteMenu';
-import { Thread, type PageRow } from '../../src/components/notes/Thread';
+import { Thread, type ThreadHandle } from '../../src/components/notes/Thread';
 import { SyncBanner } from '../../src/components/sync/SyncBanner';
 import { useMe } from '../../src/hooks';
 import { useJob } from '../../src/hooks/useJob';
-import { useListScroll } from '../../src/hooks/useListScroll';
 import { t } from '../../src/i18n';
 import type { Job } from '../../src/lib/views/job';
 import { Caption, Screen } from '../../src/ui';
@@ -26,12 +25,12 @@ const FOCUS_AFTER_MS = 80;
 export function ItemScreen(screen: ScreenProps<'Item'>): ReactElement {
   const { params } = screen.route;
   const job = useJob(params);
-  const [series, setSeries] = useState(job && seriesKey(job.item));
-  if (job && !series) setSeries(seriesKey(job.item));
+  const [series, setSeries] = useState(() => job && seriesIdOf(job.item));
+  if (job && !series) setSeries(seriesIdOf(job.item));
   if (job) return <JobPage job={job} {...screen} />;
   return (
     <Screen title={t.sync.pages.Item} testID="item" banner={<SyncBanner />}>
-      <RemovedItem series={series ?? params.itemId} wasHere={series !== null} />
+      <RemovedItem itemId={params.itemId} lastSeries={series} />
     </Screen>
   );
 }
@@ -40,7 +39,8 @@ function JobPage({ job, route, navigation }: ScreenProps<'Item'> & { job: Job })
   const { item } = job;
   const { day, noteId, write } = route.params;
   const writes = canWorkOn(useMe(), item);
-  const scroll = useListScroll<PageRow>();
+  const thread = useRef<ThreadHandle>(null);
+  const [pastHead, setPastHead] = useState(false);
   const input = useRef<TextInput>(null);
   const [menuFor, setMenuFor] = useState<string | null>(null);
 
@@ -56,14 +56,18 @@ function JobPage({ job, route, navigation }: ScreenProps<'Item'> & { job: Job })
 
   return (
     <Screen
-      title={t.items.kinds[item.kind]}
+      title={pastHead ? item.title : t.items.kinds[item.kind]}
       testID="item"
       scroll={false}
       banner={<SyncBanner />}
       actions={<ItemActions job={job} />}
       footer={
         writes ? (
-          <Composer job={job} inputRef={input} onSending={(id) => scroll.show(id, 'bottom')} />
+          <Composer
+            job={job}
+            inputRef={input}
+            onSending={(id) => thread.current?.show(id, 'bottom')}
+          />
         ) : (
           <Caption icon="eye-outline" testID="note-read-only">
             {t.notes.composer.readOnly}
@@ -73,7 +77,8 @@ function JobPage({ job, route, navigation }: ScreenProps<'Item'> & { job: Job })
     >
       <Thread
         item={item}
-        scroll={scroll}
+        ref={thread}
+        onPastHead={setPastHead}
         noteId={noteId}
         onMenu={setMenuFor}
         head={
@@ -81,7 +86,7 @@ function JobPage({ job, route, navigation }: ScreenProps<'Item'> & { job: Job })
             job={job}
             askedDay={day}
             onNoteMenu={setMenuFor}
-            onShowNote={(id) => scroll.show(id, 'top')}
+            onShowNote={(id) => thread.current?.show(id, 'top')}
           />
         }
         foot={<Details item={item} />}

@@ -16,7 +16,7 @@ export function VersionsScreen({ route }: ScreenProps<'Versions'>): ReactElement
   const { managersOnly, managersOnlyText } = t.items.versions;
 
   function body(): ReactElement {
-    if (!item || item.deletedAt) return <RemovedItem series={itemId} wasHere={false} />;
+    if (!item || item.deletedAt) return <RemovedItem itemId={itemId} lastSeries={null} />;
     if (manages) return <Versions item={item} field={field} />;
     return <EmptyState icon="lock-outline" title={managersOnly} text={managersOnlyText} />;
   }

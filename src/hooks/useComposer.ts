@@ -1,6 +1,6 @@
 // What the composer holds, and sending it. The text leaves the field only once its op is on disk.
 import { canWorkOn } from '@porchnote/core/access';
-import { seriesKey } from '@porchnote/core/ids';
+import { seriesIdOf } from '@porchnote/core/ids';
 import { LIMITS } from '@porchnote/core/limits';
 import type { Membership } from '@porchnote/core/model';
 import { partHolding } from '@porchnote/core/schedule';
@@ -15,7 +15,7 @@ import { placeOf, type Job } from '../lib/views/job';
 import { confirmDiscard } from '../ui';
 import { draftKeys, useNoteEditing } from './useNoteEditing';
 import { useDraftPhotos, useQueuePhotos, type PickedPhoto } from './usePhotos';
-import { useMe, useMembers, useRow, useRowsShallow } from './useRows';
+import { useMe, useMembers, useRow, useRows } from './useRows';
 import { useDraft } from './useSaved';
 import { useSend } from './useSend';
 import { useNewId, useSession } from './useSession';
@@ -25,7 +25,7 @@ export interface Composition {
   text: string;
   setText: (text: string) => void;
   photos: readonly PickedPhoto[];
-  setPhotos: (photos: PickedPhoto[]) => void;
+  setPhotos: ReturnType<typeof useDraftPhotos>[1];
   /** How many more characters fit. Negative when there are too many. */
   left: number;
   /** The others who will see it. */
@@ -52,19 +52,19 @@ export function useComposer(job: Job, onSending: (noteId: string) => void): Comp
   const edit = useNoteEditing(job.item);
   const held = useRow('notes', edit.noteId);
   const edited = held?.deletedAt ? undefined : held;
-  const noteKey = draftKeys.note(seriesKey(job.item));
+  const noteKey = draftKeys.note(seriesIdOf(job.item));
   const key = edit.noteId ? draftKeys.edit(edit.noteId) : noteKey;
   const [text, setText] = useDraft(key);
   const [draftPhotos, setPhotos] = useDraftPhotos(noteKey);
   const photos = edit.noteId ? [] : draftPhotos;
 
-  const readers = useReaders(
-    useRowsShallow((rows) => {
-      if (edited) return [edited, ...rows.find('notes', 'copyOf', edited.id)].map((n) => n.itemId);
-      const holder = partHolding(rows, job.item, job.occurrence.day);
-      return [canWorkOn(me, holder) ? holder.id : job.item.id];
-    }),
-  );
+  // In a series, a note lands on the part that holds its day, and that part decides who sees it.
+  const itemId = useRows((rows) => {
+    const holder = partHolding(rows, job.item, job.occurrence.day);
+    return canWorkOn(me, holder) ? holder.id : job.item.id;
+  });
+  const copies = useRows((rows) => edited && rows.find('notes', 'copyOf', edited.id)) ?? [];
+  const readers = useReaders(edited ? [edited, ...copies].map((each) => each.itemId) : [itemId]);
   const body = text.trim();
   const left = LIMITS.note - countCodePoints(body);
   const named = [...new Set(findMentions(body, useMembers()).map(({ person }) => person))];
@@ -73,15 +73,16 @@ export function useComposer(job: Job, onSending: (noteId: string) => void): Comp
 
   async function add(): Promise<void> {
     if (!body && photos.length === 0) return;
-    const note = { id: newId(), ...placeOf(job), body, mentionIds, photoCount: photos.length };
-    onSending(note.id);
-    await send({ table: 'notes', op: 'insert', payload: note });
+    const id = newId();
+    const payload = { ...placeOf(job), id, itemId, body, mentionIds, photoCount: photos.length };
+    onSending(id);
+    await send({ table: 'notes', op: 'insert', payload });
     // A quick typist may be into the next note already.
     const typed = drafts.get(key) ?? '';
     if (edit.noteId) edit.drop(edit.noteId);
     else if (typed.startsWith(text)) setText(typed.slice(text.length));
     if (photos.length === 0) return;
-    await queuePhotos(photos, { itemId: note.itemId, noteId: note.id });
+    await queuePhotos(photos, { itemId, noteId: id });
     setPhotos([]);
   }
 

@@ -1,6 +1,6 @@
 // Which of my notes the composer is editing. The edit is a draft of its own, so it outlasts a
 // restart and leaves a half-written new note alone.
-import { seriesKey } from '@porchnote/core/ids';
+import { seriesIdOf } from '@porchnote/core/ids';
 import type { Item, Note } from '@porchnote/core/model';
 
 import { useDraft } from './useSaved';
@@ -22,7 +22,7 @@ export interface NoteEditing {
 
 export function useNoteEditing(item: Item): NoteEditing {
   const { drafts } = useSession();
-  const [noteId, setNoteId] = useDraft(draftKeys.editing(seriesKey(item)));
+  const [noteId, setNoteId] = useDraft(draftKeys.editing(seriesIdOf(item)));
   return {
     noteId,
     start({ id, body }) {

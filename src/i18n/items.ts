@@ -25,7 +25,7 @@ export const items = {
 
   complete: (title: string): string => `Done: ${title}`,
   doneBy: (name: string, when: string): string => `Done by ${name}, ${when}`,
-  completed: 'Marked as done',
+  completed: 'Done',
   reopened: 'Marked as not done',
   overdue: 'Overdue',
   moved: (from: string): string => `Moved from ${from}`,

@@ -1,6 +1,5 @@
 // The entries belong to the item, and their ticks to one date of it.
 import type { ChecklistEntry, ChecklistTick } from '@porchnote/core/model';
-import { ascending } from '@porchnote/core/time';
 import { memo, type ReactElement } from 'react';
 
 import { useFind, useMember, useTrySend } from '../../hooks';
@@ -8,13 +7,14 @@ import { useHere } from '../../hooks/useHere';
 import { t } from '../../i18n';
 import { describeMoment } from '../../lib/format/dates';
 import { nameOf } from '../../lib/format/people';
+import { byPosition } from '../../lib/views/checklist';
 import { placeOf, type Job } from '../../lib/views/job';
 import { Badge, Card, CheckMark, Column, ListRow, Row, Section } from '../../ui';
 
 export function Checklist({ job }: { job: Job }): ReactElement | null {
   const ticks = useFind('checklistTicks', 'occurrenceId', job.occurrence.id);
   const lines = [...useFind('checklistEntries', 'itemId', job.item.id)]
-    .sort((a, b) => a.position - b.position || ascending(a.entryKey, b.entryKey))
+    .sort(byPosition)
     .map((entry) => ({
       entry,
       tick: ticks.find(({ entryKey, done }) => done && entryKey === entry.entryKey),

@@ -109,8 +109,8 @@ function History({ item }: { item: Item }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  details: { paddingTop: space.xl, paddingHorizontal: space.xs },
+  details: { paddingTop: space.xl, paddingBottom: space.xxl, paddingHorizontal: space.xs },
   history: { paddingTop: space.sm },
-  completion: { rowGap: 0, maxWidth: '100%' },
+  completion: { gap: 0, columnGap: space.sm, maxWidth: '100%' },
   more: { marginLeft: -space.md },
 });

@@ -39,9 +39,9 @@ export function JobHead({ job, askedDay, onNoteMenu, onShowNote }: JobHeadProps)
       )}
       <Summary job={job} />
       <ConflictNotice item={item} />
-      <BriefingOnItem job={job} />
       <NeedToKnow item={item} onMenu={onNoteMenu} />
       {!!day && <LastTime item={item} day={day} onShow={onShowNote} />}
+      <BriefingOnItem job={job} />
       <Checklist job={job} />
       {photos > 0 && (
         <Section title={t.items.photos}>

@@ -1,4 +1,5 @@
 // Stands where an item was, and hands back whatever was being written on it.
+import { seriesIdOf } from '@porchnote/core/ids';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
@@ -10,15 +11,16 @@ import { Button, Caption, Card, EmptyState, Loading, Text } from '../../ui';
 import { copyText } from '../notes/copyText';
 
 interface RemovedItemProps {
-  /** What its drafts are kept under. */
-  series: string;
-  /** It was on this page a moment ago, so there is no need to ask the server for it. */
-  wasHere: boolean;
+  itemId: string;
+  /** The item's series, if it was on this page a moment ago. */
+  lastSeries: string | null;
 }
 
 const words = t.items.removed;
 
-export function RemovedItem({ series, wasHere }: RemovedItemProps): ReactElement {
+export function RemovedItem({ itemId, lastSeries }: RemovedItemProps): ReactElement {
+  const wasHere = lastSeries !== null;
+  const series = lastSeries ?? seriesIdOf({ id: itemId, seriesId: null });
   const navigation = useNavigation();
   const session = useSession();
   const { online } = useSyncStatus();

@@ -100,7 +100,7 @@ export function DoneBy(props: { occurrence: Occurrence; testID?: string }): Reac
 
 const styles = StyleSheet.create({
   main: { paddingLeft: 7, paddingRight: space.lg, paddingVertical: space.md },
-  flow: { rowGap: 0 },
+  flow: { gap: 0, columnGap: space.sm },
   words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   people: { flexShrink: 1 },
   title: { fontSize: 20, lineHeight: 26 },

@@ -43,7 +43,7 @@ export function Composer({ job, inputRef, onSending }: ComposerProps): ReactElem
 
   async function addPhotos(): Promise<void> {
     const picked = await pickPhotos(LIMITS.photos - photos.length);
-    if (picked.length > 0) draft.setPhotos([...photos, ...picked]);
+    if (picked.length > 0) draft.setPhotos((held) => [...held, ...picked].slice(0, LIMITS.photos));
   }
 
   function submit(): void {

@@ -9,7 +9,7 @@ import { t } from '../../i18n';
 import { describeMoment, formatTime } from '../../lib/format/dates';
 import { findMentions } from '../../lib/text/mentions';
 import { LOG_ICONS } from '../../lib/views/logKinds';
-import { Badge, Column, Row, Text } from '../../ui';
+import { Badge, Caption, Column, Row, Text } from '../../ui';
 import { Photos } from '../photos/Photos';
 import { LinkedText } from './LinkedText';
 
@@ -32,12 +32,18 @@ function LogTag({ note, kind }: { note: Note; kind: LogKind }): ReactElement {
   const when = sameDay ? formatTime(at, here.zone) : describeMoment(at, here);
   return (
     <Row wrap>
-      <Badge
-        icon={LOG_ICONS[kind]}
-        text={t.notes.logKinds[kind]}
-        tone={kind === 'incident' ? 'alert' : 'primary'}
-        testID="note-tag"
-      />
+      {kind === 'incident' ? (
+        <Caption icon={LOG_ICONS[kind]} tone="alert" weight="bold" testID="note-tag">
+          {t.notes.logKinds[kind]}
+        </Caption>
+      ) : (
+        <Badge
+          icon={LOG_ICONS[kind]}
+          text={t.notes.logKinds[kind]}
+          tone="primary"
+          testID="note-tag"
+        />
+      )}
       <Text variant="meta" tone="text">
         {t.notes.logged(t.schedule.list(note.logFor), when)}
       </Text>

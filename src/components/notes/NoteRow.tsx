@@ -96,7 +96,7 @@ const useStyles = makeStyles(({ colours, radius, space }) => ({
     borderColor: colours.card,
   },
   lines: { gap: 2 },
-  byline: { columnGap: 6, rowGap: 0 },
+  byline: { gap: 0, columnGap: 6 },
   highlighted: { backgroundColor: colours.noteCard, borderColor: colours.noteBadge },
   incident: { backgroundColor: colours.alertCard, borderColor: colours.alertBorder },
 }));

@@ -1,94 +1,95 @@
-// An item's page as one virtualised list: its head, then every note and quiet line.
+// An item's page as one list: its head, every note and quiet line, and its foot.
 import type { Item } from '@porchnote/core/model';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useEffect, useMemo, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useImperativeHandle, useMemo, useState, type ReactElement, type Ref } from 'react';
+import { shallow } from 'zustand/shallow';
+import { createStore } from 'zustand/vanilla';
 
 import { useRow } from '../../hooks';
 import { useHere } from '../../hooks/useHere';
-import type { ListScroll } from '../../hooks/useListScroll';
 import { useThread } from '../../hooks/useThread';
 import { t } from '../../i18n';
-import { isNote, type Entry } from '../../lib/views/thread';
-import { listPadding, SectionHeading } from '../../ui';
+import type { Viewport } from '../../lib/views/stretch';
+import type { Entry } from '../../lib/views/thread';
+import { SectionHeading } from '../../ui';
+import type { Placing } from './readingPlace';
+import { SlidingList, type Aim } from './SlidingList';
 import { ThreadJumps } from './ThreadJumps';
 import { ThreadRow } from './ThreadRow';
 
-/** The head is a row, so that the list holds the reader's place when the head changes height. */
-const HEAD = { id: 'head' } as const;
-
-export type PageRow = typeof HEAD | Entry;
+export interface ThreadHandle {
+  show: (noteId: string, placing: Placing) => void;
+}
 
 interface ThreadProps {
   item: Item;
   head: ReactElement;
   foot: ReactElement;
-  scroll: ListScroll<PageRow>;
+  ref: Ref<ThreadHandle>;
   /** A note to open at, highlighted. */
   noteId: string | undefined;
   onMenu: (noteId: string) => void;
+  onPastHead: (past: boolean) => void;
 }
 
-const isEntry = (row: PageRow): row is Entry => row !== HEAD;
-const keyOf = ({ id }: PageRow): string => id;
+const HEAD = { id: 'head' };
+const FOOT = { id: 'foot' };
 
-function typeOf(row: PageRow): string {
-  if (!isEntry(row)) return 'head';
-  return isNote(row) ? 'note' : 'activity';
-}
-
-export function Thread({ item, head, foot, scroll, noteId, onMenu }: ThreadProps): ReactElement {
-  const { show, viewport, listProps, onFrameLayout } = scroll;
+export function Thread(props: ThreadProps): ReactElement {
+  const { item, head, foot, ref, noteId, onMenu, onPastHead } = props;
   const here = useHere();
   const { notes, entries, news, loaded } = useThread(item);
-  const rows = useMemo(() => [HEAD, ...entries], [entries]);
+  const rows = useMemo(() => [HEAD, ...entries, FOOT], [entries]);
   const latest = notes[notes.length - 1];
   const newsRow = rows.findIndex(({ id }) => id === news.lineAt);
+  const [viewport] = useState(() => createStore<Viewport>(() => ({ first: 0, last: -1 })));
+  const [aim, setAim] = useState<Aim | null>(null);
+  const show = (id: string, placing: Placing): void => setAim({ id, placing });
+  useImperativeHandle(ref, () => ({ show }));
 
   // A link may name a pin's original or a carried copy, and the thread holds only one of them.
   const origin = useRow('notes', noteId)?.copyOf ?? noteId;
   const linkedId = origin && notes.find((note) => (note.copyOf ?? note.id) === origin)?.id;
-  useEffect(() => {
+  const [openedAt, setOpenedAt] = useState<string>();
+  if (linkedId !== openedAt) {
+    setOpenedAt(linkedId);
     if (linkedId) show(linkedId, 'top');
-  }, [linkedId, show]);
+  }
 
-  const renderRow: ListRenderItem<PageRow> = ({ item: row, index }) =>
-    isEntry(row) ? (
-      <ThreadRow
-        entry={row}
-        here={here}
-        previousAt={entries[index - 2]?.createdAt}
-        last={index === entries.length}
-        startsNews={index === newsRow}
-        straggler={index < newsRow && news.ids.has(row.id)}
-        latest={row === latest}
-        highlighted={row.id === linkedId}
-        onMenu={onMenu}
-      />
-    ) : (
-      <View>
+  function follow(next: Viewport): void {
+    if (shallow(next, viewport.getState())) return;
+    viewport.setState(next);
+    onPastHead(next.first > 0);
+  }
+
+  function renderRow(row: Entry | typeof HEAD, index: number): ReactElement {
+    if ('createdAt' in row) {
+      return (
+        <ThreadRow
+          entry={row}
+          here={here}
+          previousAt={entries[index - 2]?.createdAt}
+          last={index === entries.length}
+          startsNews={index === newsRow}
+          straggler={index < newsRow && news.ids.has(row.id)}
+          latest={row === latest}
+          highlighted={row.id === linkedId}
+          onMenu={onMenu}
+        />
+      );
+    }
+    if (row === FOOT) return foot;
+    return (
+      <>
         {head}
         {(entries.length > 0 || !loaded) && (
           <SectionHeading title={loaded ? t.notes.title : t.notes.loading} />
         )}
-      </View>
+      </>
     );
+  }
 
   return (
-    <View style={styles.frame} onLayout={onFrameLayout}>
-      <FlashList
-        {...listProps}
-        testID="thread"
-        data={rows}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        renderItem={renderRow}
-        ListFooterComponent={foot}
-        contentContainerStyle={listPadding}
-        keyboardShouldPersistTaps="handled"
-        // A browser would take the scroll to a sent note for a drag, and close the keyboard.
-        {...(Platform.OS === 'web' ? { tabIndex: 0 } : { keyboardDismissMode: 'on-drag' })}
-      />
+    <>
       <ThreadJumps
         entries={entries}
         latest={latest}
@@ -96,8 +97,13 @@ export function Thread({ item, head, foot, scroll, noteId, onMenu }: ThreadProps
         onShow={show}
         onTop={() => show(HEAD.id, 'top')}
       />
-    </View>
+      <SlidingList
+        rows={rows}
+        renderRow={renderRow}
+        aim={aim}
+        onViewport={follow}
+        testID="thread"
+      />
+    </>
   );
 }
-
-const styles = StyleSheet.create({ frame: { flex: 1 } });

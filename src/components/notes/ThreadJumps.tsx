@@ -5,13 +5,14 @@ import { useMemo, type ReactElement } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 
 import { useMe } from '../../hooks';
-import type { Placing, Viewport } from '../../hooks/useListScroll';
 import { useReadMarks } from '../../hooks/useReadMarks';
 import { t } from '../../i18n';
 import { isUnread } from '../../lib/views/notes';
+import type { Viewport } from '../../lib/views/stretch';
 import { isNote, type Entry } from '../../lib/views/thread';
 import { makeStyles } from '../../theme';
 import { Button, IconButton, Row } from '../../ui';
+import type { Placing } from './readingPlace';
 
 interface ThreadJumpsProps {
   entries: readonly Entry[];
@@ -41,24 +42,30 @@ export function ThreadJumps(props: ThreadJumpsProps): ReactElement | null {
   useReadMarks(unread.filter(shows).map(({ id }) => id));
   if (last < 0) return null;
 
-  const waiting = unread.filter((note) => !shows(note));
-  const [next] = waiting;
-  const latestRow = latest ? entries.lastIndexOf(latest) + 1 : 0;
-  const nextIsNearEnd = next && next.row > last && latestRow - next.row < FAR;
-  return (
-    <Row wrap justify="center" style={styles.bar}>
-      {next && (
+  const news = (notes: typeof unread, way: 'up' | 'down'): ReactElement | undefined => {
+    const [next] = notes;
+    return (
+      next && (
         <Button
           variant="tonal"
           tone="note"
-          icon={next.row < first ? 'arrow-up' : 'arrow-down'}
-          label={t.notes.unread(waiting.length)}
-          testID="jump-new"
+          icon={`arrow-${way}`}
+          label={t.notes.unread(notes.length)}
+          testID={way === 'up' ? 'jump-missed' : 'jump-new'}
           style={[styles.floating, styles.news]}
           onPress={() => onShow(next.id, 'top')}
         />
-      )}
-      <Row style={next ? styles.passThrough : styles.corner}>
+      )
+    );
+  };
+  const above = unread.filter(({ row }) => row < first);
+  const below = unread.filter(({ row }) => row > last);
+  const latestRow = latest ? entries.lastIndexOf(latest) + 1 : 0;
+  const offersLatest = below[0] ? latestRow - below[0].row > FAR : latestRow > last;
+  return (
+    <>
+      <Row wrap justify="center" style={[styles.bar, styles.top]}>
+        {news(above, 'up')}
         {first > FAR && (
           <IconButton
             variant="tinted"
@@ -69,7 +76,10 @@ export function ThreadJumps(props: ThreadJumpsProps): ReactElement | null {
             onPress={onTop}
           />
         )}
-        {latest && latestRow > last && !nextIsNearEnd && (
+      </Row>
+      <Row wrap justify="center" style={[styles.bar, styles.bottom]}>
+        {news(below, 'down')}
+        {latest && offersLatest && (
           <IconButton
             variant="tinted"
             icon="chevron-double-down"
@@ -80,20 +90,21 @@ export function ThreadJumps(props: ThreadJumpsProps): ReactElement | null {
           />
         )}
       </Row>
-    </Row>
+    </>
   );
 }
 
 const useStyles = makeStyles(({ colours, radius, shadow, size, space }) => ({
+  // Centred, clear of the check boxes, call buttons and menus along the edges.
   bar: {
     position: 'absolute',
+    zIndex: 1,
     left: space.lg,
     right: space.lg,
-    bottom: space.md,
     pointerEvents: 'box-none',
   },
-  passThrough: { pointerEvents: 'box-none' },
-  corner: { pointerEvents: 'box-none', marginLeft: 'auto' },
+  top: { top: space.sm },
+  bottom: { bottom: space.sm },
   floating: { minHeight: size.target, borderRadius: radius.pill, boxShadow: shadow.floating },
   news: { backgroundColor: colours.noteBadge },
 }));

@@ -26,6 +26,7 @@ export const ThreadRow = memo(function ThreadRow(props: ThreadRowProps): ReactEl
   const { entry, here, previousAt, last, startsNews, ...note } = props;
   const day = dayOf(entry.createdAt, here.zone);
   const startsDay = day !== (previousAt ? dayOf(previousAt, here.zone) : here.today);
+  const heading = [startsNews && t.notes.newLine, startsDay && describeDay(day, here.today)];
   return (
     <CardSlice
       first={!previousAt}
@@ -33,12 +34,16 @@ export const ThreadRow = memo(function ThreadRow(props: ThreadRowProps): ReactEl
       divider={false}
       style={[!previousAt && styles.first, last && styles.last]}
     >
-      {startsDay && (
+      {(startsDay || startsNews) && (
         <View style={styles.line}>
-          <Divider inset label={describeDay(day, here.today)} testID="day-break" />
+          <Divider
+            inset
+            tone={startsNews ? 'note' : 'plain'}
+            label={heading.filter(Boolean).join(' · ')}
+            testID={startsNews ? 'new-line' : 'day-break'}
+          />
         </View>
       )}
-      {startsNews && <Divider inset tone="note" label={t.notes.newLine} testID="new-line" />}
       {isNote(entry) ? (
         <NoteRow note={entry} zone={here.zone} {...note} />
       ) : (
@@ -52,7 +57,9 @@ function ActivityLine({ activity, here }: { activity: Activity; here: Here }): R
   const sentence = describeActivity(activity, useAll('memberships'), here);
   return (
     <Text variant="meta" testID="activity" style={styles.activity}>
-      {`${sentence} · ${formatTime(activity.createdAt, here.zone)}`}
+      {sentence}
+      {/* A third time after "from 7:00 to 6:30" would only confuse. */}
+      {!activity.moved && ` · ${formatTime(activity.createdAt, here.zone)}`}
     </Text>
   );
 }
