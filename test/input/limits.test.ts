@@ -118,3 +118,13 @@ test('a body that nests too deep, or grows past 4 MB without saying so, is refus
   ).toEqual([422, naming(32)]);
   expect(await post(new Blob([' '.repeat(4 * 2 ** 20 + 1)]).stream())).toEqual([413, naming(4)]);
 });
+
+test('a batch that writes thousands of rows is stored in turns, so that others need not wait', async () => {
+  const chore = { title: 'Daily', dueAt: server.clock.now(), recurrence: 'FREQ=DAILY' };
+  const ops = times(50, () => insert('items', chore));
+  expect(await owner.send(...ops)).toEqual(ops.map(({ localId }) => ({ localId, status: 200 })));
+  const turns = await server.database.sql(
+    `select count(*)::int from items where title = 'Daily' group by stamp order by stamp`,
+  );
+  expect(turns).toEqual([{ count: 33 }, { count: 17 }]);
+});

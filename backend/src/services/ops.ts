@@ -18,6 +18,9 @@ const UNSTORABLE: Verdict = {
   error: { code: 'not_stored', message: 'This change couldn’t be saved.' },
 };
 
+/** A daily repeat writes hundreds of rows. Past this many, a batch lets other requests have a turn. */
+const WRITES_IN_TURN = 2000;
+
 /** Payload fields that name a row which the op's rule is likely to read. */
 const REFERENCES: [field: string, table: TableName][] = [
   ['itemId', 'items'],
@@ -64,12 +67,20 @@ function outcomeOf({ rows, context }: HouseholdWriter, op: Op): Outcome {
 export class OpsService {
   constructor(private readonly deps: Deps) {}
 
+  async apply(actor: Actor, ops: Op[]): Promise<OpResult[]> {
+    const results: OpResult[] = [];
+    while (results.length < ops.length) {
+      results.push(...(await this.applyFirstOf(actor, ops.slice(results.length))));
+    }
+    return results;
+  }
+
   /**
    * A batch is stored as its net writes, in one transaction. That can fail where its ops would not:
    * row security judges a note by what a later op made of its item. Halving the batch finds the
    * parts that can be stored together, and isolates an op that can't be stored at all.
    */
-  async apply(actor: Actor, ops: Op[]): Promise<OpResult[]> {
+  private async applyFirstOf(actor: Actor, ops: Op[]): Promise<OpResult[]> {
     const each = (verdict: Verdict): OpResult[] =>
       ops.map(({ localId }) => ({ localId, ...verdict }));
     try {
@@ -90,6 +101,7 @@ export class OpsService {
     return [...first, ...(await this.apply(actor, ops.slice(half)))];
   }
 
+  /** Answers for as many of the ops as fit in one turn. */
   private applyTogether(actor: Actor, ops: Op[]): Promise<OpResult[]> {
     const keyed = ops.map((op) => ({ op, key: keyOf(actor, op) }));
     return this.deps.db.transaction(async (connection) => {
@@ -105,18 +117,22 @@ export class OpsService {
       void new Transaction(writer.rows, writer.context).actor;
 
       const fresh = new Map<string, Verdict>();
+      let written = 0;
       const judge = (op: Op, key: string): Verdict => {
         const { writes, alerts, ...verdict } = outcomeOf(writer, op);
         writer.rows.apply({ writes, alerts });
+        written += writes.length;
         fresh.set(key, verdict);
         return verdict;
       };
       const results = await writer.store(() => {
         fresh.clear();
-        return keyed.map(({ op, key }) => ({
-          localId: op.localId,
-          ...(earlier.get(key) ?? fresh.get(key) ?? judge(op, key)),
-        }));
+        written = 0;
+        return keyed.flatMap(({ op, key }) =>
+          written < WRITES_IN_TURN
+            ? { localId: op.localId, ...(earlier.get(key) ?? fresh.get(key) ?? judge(op, key)) }
+            : [],
+        );
       });
       sendVerdicts(connection, fresh, writer.context.now);
       return results;
