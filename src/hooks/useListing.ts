@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { steadyListing, type Listing } from '../lib/listing/steady';
 import { useRows } from './useRows';
+import { useReplica } from './useSession';
 
 /**
  * A list of jobs, from a function given through `useCallback`. A ticked row keeps its place, so a
@@ -11,14 +12,15 @@ import { useRows } from './useRows';
  */
 export function useListing<L extends Listing>(make: (rows: RowStore) => L): L {
   const navigation = useNavigation();
+  const { rows } = useReplica();
   const [round, setRound] = useState(0);
   const steady = useMemo(() => ({ ...steadyListing(make), round }), [make, round]);
   useEffect(
     () =>
       navigation.addListener('focus', () => {
-        if (steady.isUntidy()) setRound(steady.round + 1);
+        if (steady.isUntidy(rows)) setRound(steady.round + 1);
       }),
-    [navigation, steady],
+    [navigation, steady, rows],
   );
   return useRows(steady.select);
 }

@@ -3,7 +3,7 @@ import { canWorkOn } from '@porchnote/core/access';
 import type { Day } from '@porchnote/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   useAll,
@@ -24,13 +24,16 @@ import type { Here } from '../../lib/format/dates';
 import { namesOf } from '../../lib/format/people';
 import { openJobs, shownJob, type Listed } from '../../lib/listing/listed';
 import { linkTo, type Job } from '../../lib/views/job';
-import { useTheme } from '../../theme';
+import { space, useTheme } from '../../theme';
 import { Icon, ListRow, RoundCheck } from '../../ui';
 import { MemberAvatars } from '../members/MemberAvatar';
 import { NoteCount } from '../notes/NoteCount';
 import { PendingIcon } from '../sync/PendingIcon';
 import { Marked } from './Marked';
 import { RowMeta } from './RowMeta';
+
+/** Below this, or with large text, the marks stack up so that the title keeps its width. */
+const ROOMY_WIDTH = 350;
 
 interface ItemRowProps {
   entry: Listed;
@@ -62,6 +65,8 @@ function JobRow({
   const notes = useNoteTally(item);
   const pending = usePending(item.id);
   const assignees = useAll('memberships').filter(({ userId }) => item.assigneeIds.includes(userId));
+  const { width, fontScale } = useWindowDimensions();
+  const cramped = width / fontScale < ROOMY_WIDTH;
   const isPrivate = item.visibility === 'private';
   const category = useRow('categories', item.categoryId);
 
@@ -84,7 +89,7 @@ function JobRow({
       <ListRow
         title={item.title}
         richTitle={words && <Marked text={item.title} words={words} />}
-        titleLines={words ? undefined : 2}
+        titleLines={words || cramped ? undefined : 2}
         struck={done}
         stripe={category?.colour ?? colours.border}
         label={label.filter(Boolean).join(', ')}
@@ -101,7 +106,7 @@ function JobRow({
         }
         meta={<RowMeta {...facts} categoryName={underCategory ? undefined : facts.categoryName} />}
         trailing={
-          <View style={styles.trailing}>
+          <View style={cramped ? styles.stacked : styles.beside}>
             {pending && <PendingIcon id={item.id} />}
             {isPrivate && <Icon name="lock-outline" size={16} tone="secondary" />}
             {notes.count > 0 && <NoteCount item={item} />}
@@ -123,14 +128,6 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement 
 });
 
 const styles = StyleSheet.create({
-  // On a narrow screen these stack, so the title keeps most of the width.
-  trailing: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: 8,
-    rowGap: 2,
-    maxWidth: '40%',
-  },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  stacked: { alignItems: 'flex-end', gap: space.xs },
 });

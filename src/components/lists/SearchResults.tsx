@@ -12,6 +12,7 @@ import { ItemRow } from '../items/ItemRow';
 import { LONG_LIST } from '../items/JobList';
 import { SearchQuote } from './SearchQuote';
 
+const FEW_RESULTS = 8;
 const FIRST_QUOTES = 2;
 const MORE_QUOTES = 20;
 
@@ -52,9 +53,10 @@ export function SearchResults({ query }: { query: string }): ReactElement {
   return (
     <FlatList
       {...LONG_LIST}
-      // A new search starts at the top, and draws only the first screen of its results at once.
+      // A new search starts at the top, and of many results draws those above the keyboard first.
       key={words.join(' ')}
-      initialNumToRender={5}
+      initialNumToRender={results.length > FEW_RESULTS ? FEW_RESULTS / 2 : FEW_RESULTS}
+      updateCellsBatchingPeriod={0}
       maxToRenderPerBatch={5}
       testID="search-results"
       data={results}
