@@ -79,7 +79,7 @@ export const entry = {
     newHere: 'New to Porchnote? All you need is an e-mail address.',
     otherAddress: (invited: string, own: string): string =>
       `This was sent to ${invited}. You’ll join as ${own}.`,
-    joined: (household: string): string => `Welcome to ${household}.`,
+    joined: (household: string): string => `You’ve joined ${household}.`,
     decline: 'Decline',
     declineTitle: 'Decline this invitation?',
     declineMessage: 'The link will stop working. To join later, you’ll need a new invitation.',

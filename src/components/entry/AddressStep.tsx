@@ -79,7 +79,7 @@ export function AddressStep({
           {/* A password manager pairs only fields that appear together. */}
           <CredentialsForm key={String(withPassword)}>
             <FormField
-              {...INPUTS.ownEmail}
+              {...(withPassword ? INPUTS.username : INPUTS.ownEmail)}
               {...(withPassword
                 ? onEnter(() => form.setFocus('password'), 'next')
                 : onEnter(submission.submit))}

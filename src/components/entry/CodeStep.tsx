@@ -1,6 +1,7 @@
 // Takes the e-mailed code. For a forgotten password the new one goes with it, in the same call.
 import { zodResolver } from '@hookform/resolvers/zod';
 import * as field from '@porchnote/core/fields';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { BackHandler, Platform } from 'react-native';
@@ -35,14 +36,15 @@ export interface SentCode {
 
 /** The steps share one route, so Android's back button would otherwise leave them all. */
 function useAndroidBack(onBack: () => void): void {
+  const focused = useIsFocused();
   useEffect(() => {
-    if (Platform.OS !== 'android') return;
+    if (Platform.OS !== 'android' || !focused) return;
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;
     });
     return () => listener.remove();
-  }, [onBack]);
+  }, [focused, onBack]);
 }
 
 export function CodeStep({

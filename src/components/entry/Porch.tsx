@@ -93,7 +93,7 @@ const useStyles = makeStyles(({ colours, radius, space }) => ({
   },
   lamp: { width: LAMP, height: LAMP },
   underLamp: { flexGrow: 1, alignSelf: 'stretch', marginTop: -space.md, paddingBottom: space.xl },
-  name: { fontSize: 32, lineHeight: 40 },
+  name: { fontSize: 28, lineHeight: 36 },
   note: {
     maxWidth: '100%',
     marginTop: space.lg,

@@ -4,7 +4,8 @@ import type { TextInputProps } from 'react-native';
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
 
 export const INPUTS = {
-  ownEmail: { ...AS_TYPED, inputMode: 'email', autoComplete: 'username' },
+  ownEmail: { ...AS_TYPED, inputMode: 'email', autoComplete: 'email' },
+  username: { ...AS_TYPED, inputMode: 'email', autoComplete: 'username' },
   otherEmail: { ...AS_TYPED, inputMode: 'email', autoComplete: 'off' },
   link: { ...AS_TYPED, inputMode: 'url', autoComplete: 'off' },
   code: { ...AS_TYPED, inputMode: 'numeric', autoComplete: 'one-time-code' },
