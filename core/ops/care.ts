@@ -46,18 +46,20 @@ function spreadCard(tx: Transaction, { id }: { id: string }): void {
 const personPatch = personFields.partial().extend({ id: field.id });
 const contactPatch = contactFields.partial().extend({ id: field.id });
 
+export const PERSON_DEFAULTS: Omit<z.output<typeof personFields>, 'name'> = {
+  isPet: false,
+  birthDate: null,
+  allergies: '',
+  allergyPlan: '',
+  conditions: '',
+  helps: '',
+};
+
 export const personRules = managedTable({
   table: 'carePeople',
   insert: personPatch.required({ name: true }),
   update: personPatch,
-  defaults: {
-    isPet: false,
-    birthDate: null,
-    allergies: '',
-    allergyPlan: '',
-    conditions: '',
-    helps: '',
-  },
+  defaults: PERSON_DEFAULTS,
   afterUpdate: spreadCard,
   afterDelete: spreadCard,
 });

@@ -1,9 +1,16 @@
 // The forms for a person or a contact, the same on their own screens and inside a briefing.
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ContactCard, PersonCard } from '@porchnote/core/model';
-import { contactFields, personFields } from '@porchnote/core/ops/care';
+import type { Change } from '@porchnote/core/ops/apply';
+import { contactFields, PERSON_DEFAULTS, personFields } from '@porchnote/core/ops/care';
 import { useState } from 'react';
-import { useForm, type Control, type FieldValues } from 'react-hook-form';
+import {
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldValues,
+  type Resolver,
+} from 'react-hook-form';
 import type { z } from 'zod';
 
 import { t } from '../i18n';
@@ -23,23 +30,18 @@ export interface CareForm<Values extends FieldValues> {
   save: (onSaved: (id: string) => void) => Promise<void>;
 }
 
-const NEW_PERSON: PersonValues = {
-  name: '',
-  isPet: false,
-  birthDate: null,
-  allergies: '',
-  allergyPlan: '',
-  conditions: '',
-  helps: '',
-};
-
-export function usePersonForm(person: PersonCard | undefined): CareForm<PersonValues> {
+/** `buildChange` gets all the values, for an insert, and those that changed, for an update. */
+function useCardForm<Values extends FieldValues>(
+  resolver: Resolver<Values>,
+  card: Values & { id?: string },
+  buildChange: (id: string, values: Values, changed: Partial<Values>) => Change,
+): CareForm<Values> {
   const send = useSend();
   const newId = useNewId();
-  const [{ id, ...defaultValues }] = useState(() => person ?? { ...NEW_PERSON, id: newId() });
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(personFields),
-    defaultValues,
+  const [{ id, initialValues }] = useState(() => ({ id: card.id ?? newId(), initialValues: card }));
+  const { control, formState, handleSubmit } = useForm<Values>({
+    resolver,
+    defaultValues: initialValues as DefaultValues<Values>,
   });
   return {
     control,
@@ -47,18 +49,22 @@ export function usePersonForm(person: PersonCard | undefined): CareForm<PersonVa
     invalid: Object.keys(formState.errors).length > 0,
     save: (onSaved) =>
       handleSubmit(async (values) => {
-        await send(
-          person
-            ? {
-                table: 'carePeople',
-                op: 'update',
-                payload: { id, ...changedFields(values, defaultValues) },
-              }
-            : { table: 'carePeople', op: 'insert', payload: { id, ...values } },
-        );
+        await send(buildChange(id, values, changedFields<Values>(values, initialValues)));
         onSaved(id);
       })(),
   };
+}
+
+export function usePersonForm(person: PersonCard | undefined): CareForm<PersonValues> {
+  const table = 'carePeople';
+  return useCardForm<PersonValues>(
+    zodResolver(personFields),
+    person ?? { ...PERSON_DEFAULTS, name: '' },
+    (id, values, changed) =>
+      person
+        ? { table, op: 'update', payload: { ...changed, id } }
+        : { table, op: 'insert', payload: { ...values, id } },
+  );
 }
 
 /** A new contact of a given `kind` starts with the name that it most likely has. */
@@ -66,37 +72,19 @@ export function useContactForm(
   contact: ContactCard | undefined,
   kind: ContactCard['kind'] = 'other',
 ): CareForm<ContactValues> {
-  const send = useSend();
-  const newId = useNewId();
+  const table = 'careContacts';
   const { displayName } = useMe();
-  const amListed = useAll('careContacts').some(({ name }) => name === displayName);
+  const amListed = useAll(table).some(({ name }) => name === displayName);
   const likely: Partial<Record<typeof kind, string>> = {
     parent: amListed ? '' : displayName,
     poison: t.care.contactKinds.poison,
   };
-  const [{ id, ...defaultValues }] = useState(
-    () => contact ?? { id: newId(), name: likely[kind] ?? '', kind, relation: '', phone: '' },
+  return useCardForm<ContactValues>(
+    zodResolver(contactFields),
+    contact ?? { name: likely[kind] ?? '', kind, relation: '', phone: '' },
+    (id, values, changed) =>
+      contact
+        ? { table, op: 'update', payload: { ...changed, id } }
+        : { table, op: 'insert', payload: { ...values, id } },
   );
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(contactFields),
-    defaultValues,
-  });
-  return {
-    control,
-    dirty: formState.isDirty,
-    invalid: Object.keys(formState.errors).length > 0,
-    save: (onSaved) =>
-      handleSubmit(async (values) => {
-        await send(
-          contact
-            ? {
-                table: 'careContacts',
-                op: 'update',
-                payload: { id, ...changedFields(values, defaultValues) },
-              }
-            : { table: 'careContacts', op: 'insert', payload: { id, ...values } },
-        );
-        onSaved(id);
-      })(),
-  };
 }

@@ -54,12 +54,18 @@ describe('the routine', () => {
     sam.adds('stepTicks', { itemId, step: step('20:30', '5 ml', true) });
     sam.adds('notes', { itemId, logKind: 'sleep', loggedAt: at('2027-01-09', '00:10') });
     sam.adds('notes', { itemId, logKind: 'meal', loggedAt: at('2027-01-08', '20:10') });
-    sam.adds('notes', { itemId, body: 'All well' });
-    const summary = summarise([step('21:00', 'Bed')], on('stepTicks', itemId), on('notes', itemId));
+    sam.adds('notes', { itemId, body: 'Is this the gate?', photoCount: 1 });
+    const summary = summarise(
+      [step('21:00', 'Bed')],
+      on('stepTicks', itemId),
+      on('notes', itemId),
+      at('2027-01-08', '20:00'),
+    );
     expect(summary).toMatchObject({
       medicine: [{ step: { text: '5 ml' } }],
       notDone: [{ step: { text: 'Bed' } }],
       log: [{ logKind: 'meal' }, { logKind: 'sleep' }],
+      withPhotos: [],
     });
   });
 });

@@ -71,7 +71,8 @@ test('N8: the “New” line stays put when its note is read and an earlier one 
   const opened = look(NO_NEWS);
   maya.does('notes', 'see', { ids: [first] });
   expect(look(opened)).toBe(opened);
-  const late = dan.adds('notes', { itemId, body: 'Late' }, at('2027-01-03', '18:00'));
+  const late = randomUUID();
+  dan.does('notes', 'insert', { id: late, itemId, body: 'Late' }, at('2027-01-03', '18:00'));
   expect(look(opened)).toEqual({ lineAt: first, ids: new Set([first, late]) });
 });
 

@@ -1,4 +1,5 @@
 // What happened: folded to one line while the event runs, and open once it has ended.
+import { startOf } from '@porchnote/core/schedule';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 
 import { useMember, useNow, useRowsShallow } from '../../hooks';
@@ -141,7 +142,7 @@ export function HandBack({ job }: { job: Job }): ReactElement | null {
       [item, occurrence.id],
     ),
   );
-  const summary = summarise(steps, useStepTicks(job), notes);
+  const summary = summarise(steps, useStepTicks(job), notes, startOf(occurrence));
   const ended = hasEnded(job, zone, useNow());
   const [chosen, setOpen] = useState<boolean>();
   const open = chosen ?? ended;

@@ -1,5 +1,5 @@
 // What happened during one occurrence of an event.
-import type { LogKind, Note, RoutineStep, StepTick } from '@porchnote/core/model';
+import type { Instant, LogKind, Note, RoutineStep, StepTick } from '@porchnote/core/model';
 import { ascending } from '@porchnote/core/time';
 
 import { tickedSteps, type StepState } from './routine';
@@ -15,6 +15,7 @@ export interface HandBackSummary {
   stepCount: number;
   /** By when things happened, which may not be when they were written down. */
   log: LogEntry[];
+  /** Not the photos that came with instructions beforehand. */
   withPhotos: Note[];
 }
 
@@ -23,6 +24,7 @@ export function summarise(
   steps: readonly RoutineStep[],
   ticks: readonly StepTick[],
   notes: readonly Note[],
+  start: Instant | null,
 ): HandBackSummary {
   const ticked = tickedSteps(ticks);
   const open = steps
@@ -37,6 +39,8 @@ export function summarise(
     log: notes
       .filter((note): note is LogEntry => note.logKind !== null)
       .sort((a, b) => ascending(a.loggedAt ?? a.createdAt, b.loggedAt ?? b.createdAt)),
-    withPhotos: notes.filter(({ photoCount }) => photoCount > 0),
+    withPhotos: notes.filter(
+      (note) => note.photoCount > 0 && (note.logKind || note.createdAt >= (start ?? '')),
+    ),
   };
 }
