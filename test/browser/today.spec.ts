@@ -91,7 +91,7 @@ test('acceptance 7: weekly recurrence, on Today', async ({ family, open }) => {
     dueAt: at(monday, '19:00'),
     recurrence: 'FREQ=WEEKLY;BYDAY=MO,TH',
   });
-  const id = occurrenceId({ id: itemId, seriesId: itemId }, day(monday));
+  const id = occurrenceId({ id: itemId, seriesId: null }, day(monday));
   await family.copilot.write('occurrences', 'update', { id, status: 'done' });
   const page = await openWithClock(open, family.owner);
   await travel(page, at(monday, '20:00'));

@@ -218,9 +218,9 @@ export async function signUp(
 export async function createFamily(site: Site, timeZone = 'UTC') {
   const owner = await signUp(site, 'Maya');
   const { id: householdId } = await owner.createHousehold('Home', timeZone);
-  const [copilot, helper] = await Promise.all([
-    owner.addMember('Dan', 'copilot'),
-    owner.addMember('Rosa', 'helper'),
-  ]);
+  const [copilot, helper] = await Promise.all([signUp(site, 'Dan'), signUp(site, 'Rosa')]);
+  // Sequential, because the join order determines the order of member lists.
+  await owner.addMember(copilot, 'copilot');
+  await owner.addMember(helper, 'helper');
   return { householdId: householdId as string, owner, copilot, helper };
 }
