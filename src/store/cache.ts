@@ -15,9 +15,14 @@ export interface Checkpoint {
   syncedAt: Instant;
 }
 
-interface Commit extends Checkpoint {
+interface PullSummary {
   /** It replaced everything, so nothing on disk can be built on. */
   fresh: boolean;
+  /** A page listed ids in `removed`, whether or not this tab held those rows. */
+  hasRemovals: boolean;
+}
+
+interface Commit extends Checkpoint, PullSummary {
   touched: { table: TableName; id: string }[];
 }
 
@@ -52,6 +57,8 @@ export class Cache {
   private readonly unsaved: Commit[] = [];
   /** The cursor from which the unsaved pulls started. */
   private base = '';
+  /** Another tab has written shards, which may hold rows that this tab never received. */
+  private hasForeignShards = false;
 
   constructor(private readonly shelf: Shelf) {}
 
@@ -98,8 +105,8 @@ export class Cache {
   }
 
   /** Marks the end of a pull: the rows written so far are complete up to its cursor. */
-  commit(checkpoint: Checkpoint, fresh: boolean): void {
-    this.unsaved.push({ ...checkpoint, fresh, touched: this.touched });
+  commit(checkpoint: Checkpoint, { fresh, hasRemovals }: PullSummary): void {
+    this.unsaved.push({ ...checkpoint, fresh, hasRemovals, touched: this.touched });
     this.touched = [];
   }
 
@@ -112,7 +119,12 @@ export class Cache {
     await this.shelf.exclusive(async () => {
       const stored = await this.readManifest();
       if (this.shelf.isClosed()) return;
-      if (!stored || stored.cursor < this.base || pulls.some(({ fresh }) => fresh)) {
+      if (stored && stored.cursor > this.base) this.hasForeignShards = true;
+      // Removing a row that this tab never held marks no shard, so every shard is rewritten.
+      const needsFullWrite = pulls.some(
+        ({ fresh, hasRemovals }) => fresh || (hasRemovals && this.hasForeignShards),
+      );
+      if (!stored || stored.cursor < this.base || needsFullWrite) {
         await this.replaceAll({ cursor, syncedAt });
       } else if (stored.cursor < cursor) {
         await this.writeShards({ cursor, syncedAt }, pulls, stored);
@@ -128,6 +140,7 @@ export class Cache {
     await this.shelf.clear();
     try {
       await this.writeShards(checkpoint, []);
+      this.hasForeignShards = false;
     } catch (error) {
       // Half a cache is of no use, and takes room that the outbox needs.
       await this.shelf.clear();

@@ -12,6 +12,7 @@ export class Pull {
   nextPage: string | undefined;
   /** It brings everything. What it does not bring is removed at its end, so no screen blanks. */
   fresh: boolean;
+  hasRemovals = false;
   private readonly brought = new Set<AnyRow>();
   private changes: RowChange[] = [];
 
@@ -35,6 +36,7 @@ export class Pull {
   apply(page: SyncPage): RowChange[] {
     this.changes = [];
     this.fresh ||= page.reset;
+    this.hasRemovals ||= page.removed.length > 0;
     for (const { table, id } of page.removed) this.remove(table, id);
     for (const table of TABLE_NAMES) {
       for (const row of page.changes[table] ?? []) {

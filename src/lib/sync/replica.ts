@@ -192,7 +192,7 @@ export class Replica {
       progress = { syncedAt, firstSyncDone: true, lateLoaded: true };
       this.unfinished = undefined;
       this.cursor = page.cursor;
-      this.cache.commit({ cursor: page.cursor, syncedAt }, pull.fresh);
+      this.cache.commit({ cursor: page.cursor, syncedAt }, pull);
       this.settled.push(...pull.included);
       this.jobs.save.request();
     }
