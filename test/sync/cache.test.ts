@@ -6,7 +6,6 @@ import { MemoryServer } from '../standIns/memoryServer';
 import {
   addItem,
   addNote,
-  deleteItem,
   editItem,
   eventually,
   expectConverged,
@@ -185,21 +184,4 @@ test('a tab that lags behind does not write its older rows over the other tab’
   const app = await dan.restart();
   await app.sync();
   await expectConverged(app);
-});
-
-test('an item that only another tab stored is removed from disk', async () => {
-  const { maya, dan } = await parents(world);
-  dan.device.network.blockSockets();
-  const otherTab = await launch(dan.device);
-  await otherTab.sync();
-  const itemId = await maya.add({ title: 'Short-lived' });
-  await maya.sync();
-  await otherTab.sync();
-  otherTab.client.stop();
-
-  await maya.send(deleteItem(itemId));
-  await maya.sync();
-  await dan.sync();
-
-  expect(dan.device.storage.dump()).not.toContain('Short-lived');
 });

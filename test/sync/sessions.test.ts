@@ -2,7 +2,7 @@
 import { expect, test } from 'vitest';
 
 import { t } from '../../src/i18n';
-import { addNote, eventually, expectConverged, found, launch, parents } from './family';
+import { addNote, deleteItem, eventually, expectConverged, found, launch, parents } from './family';
 import { realWorld } from './realWorld';
 
 const world = realWorld();
@@ -136,4 +136,21 @@ test('two tabs take turns at the refresh token, and sign out together', async ()
   await eventually(() =>
     expect([second.client.session, device.storage.dump()]).toEqual([null, '']),
   );
+});
+
+test('an item that only another tab stored is removed from disk', async () => {
+  const { maya, dan } = await parents(world);
+  dan.device.network.blockSockets();
+  const otherTab = await launch(dan.device);
+  await otherTab.sync();
+  const itemId = await maya.add({ title: 'Short-lived' });
+  await maya.sync();
+  await otherTab.sync();
+  otherTab.client.stop();
+
+  await maya.send(deleteItem(itemId));
+  await maya.sync();
+  await dan.sync();
+
+  expect(dan.device.storage.dump()).not.toContain('Short-lived');
 });
