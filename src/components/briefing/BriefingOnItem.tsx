@@ -9,7 +9,7 @@ import { useBriefing } from '../../hooks/useBriefing';
 import { useHere } from '../../hooks/useHere';
 import { t } from '../../i18n';
 import { linkTo, type Job } from '../../lib/views/job';
-import { Card, Column, ListRow } from '../../ui';
+import { Card, ListRow } from '../../ui';
 import { BriefingBody } from './BriefingBody';
 import { BriefingCard } from './BriefingCard';
 import { DoubleDoses } from './DoubleDoses';
@@ -49,9 +49,7 @@ function EventBriefing({ job }: { job: Job }): ReactElement | null {
     );
   }
   return (
-    <Column testID="briefing-on-item">
-      <DoubleDoses job={job} />
-      <BriefingCard job={job} info={info} title={t.briefing.title} testID="briefing-open" />
+    <>
       {!manages && (
         <ReadingSize value="body">
           <BriefingBody job={job} info={info} />
@@ -60,7 +58,19 @@ function EventBriefing({ job }: { job: Job }): ReactElement | null {
       )}
       {!over && <QuickLog job={job} info={info} oneLine={manages} />}
       <HandBack key={job.occurrence.id} job={job} />
-    </Column>
+    </>
+  );
+}
+
+/** The double-dose warning and the link to the briefing, rendered directly under the title. */
+export function BriefingSummary({ job }: { job: Job }): ReactElement | null {
+  const info = useBriefing(job.item);
+  if (!info) return null;
+  return (
+    <>
+      <DoubleDoses job={job} />
+      <BriefingCard job={job} info={info} title={t.briefing.title} testID="briefing-open" />
+    </>
   );
 }
 

@@ -7,7 +7,7 @@ import { t } from '../../i18n';
 import { formatDay } from '../../lib/format/dates';
 import type { Job } from '../../lib/views/job';
 import { Column, Notice, Section } from '../../ui';
-import { BriefingOnItem } from '../briefing/BriefingOnItem';
+import { BriefingOnItem, BriefingSummary } from '../briefing/BriefingOnItem';
 import { ConflictNotice } from '../notes/ConflictNotice';
 import { Photos } from '../photos/Photos';
 import { Checklist } from './Checklist';
@@ -38,6 +38,7 @@ export function JobHead({ job, askedDay, onNoteMenu, onShowNote }: JobHeadProps)
         />
       )}
       <Summary job={job} />
+      <BriefingSummary job={job} />
       <ConflictNotice item={item} />
       <NeedToKnow item={item} onMenu={onNoteMenu} />
       {!!day && <LastTime item={item} day={day} onShow={onShowNote} />}
