@@ -24,7 +24,6 @@ export function muteId(itemId: string, userId: string): string {
   return derivedId('mute', itemId, userId);
 }
 
-/** Call it once the new item has its occurrences. */
 export function carryContext(tx: Transaction, from: Item, to: Item): void {
   const itemId = to.id;
   for (const entry of tx.find('checklistEntries', 'itemId', from.id)) {
@@ -40,8 +39,12 @@ export function carryContext(tx: Transaction, from: Item, to: Item): void {
   for (const mute of tx.find('mutes', 'itemId', from.id)) {
     tx.derive('mutes', { ...mute, id: muteId(itemId, mute.userId), itemId });
   }
+}
+
+/** Requires the occurrences of `to` to be stored already. */
+export function carryBriefing(tx: Transaction, from: Item, to: Item): void {
   const info = tx.get('caregiverInfo', from.id);
-  if (info) tx.derive('caregiverInfo', withCopies(tx, to, { ...info, id: itemId, itemId }));
+  if (info) tx.derive('caregiverInfo', withCopies(tx, to, { ...info, id: to.id, itemId: to.id }));
 }
 
 export function checklistTickId(occurrence: string, entryKey: string): string {
@@ -57,5 +60,13 @@ export function carryTicks(tx: Transaction, from: Occurrence, to: Item): void {
   for (const tick of tx.find('checklistTicks', 'occurrenceId', from.id)) {
     const id = checklistTickId(place.occurrenceId, tick.entryKey);
     tx.derive('checklistTicks', { ...tick, ...place, id });
+  }
+}
+
+/** Copies the medicine log entries of `from`, so that an assignee of `to` does not repeat a dose. */
+export function carryMedicineLog(tx: Transaction, from: Occurrence, to: Item): void {
+  for (const note of tx.find('notes', 'itemId', from.itemId)) {
+    if (note.occurrenceId !== from.id || note.logKind !== 'medicine' || note.deletedAt) continue;
+    carryNote(tx, { ...note, occurrenceId: occurrenceId(to, null), day: null }, to);
   }
 }

@@ -1,11 +1,12 @@
 // The two edits that hand days of a series to a new item, each as one atomic op.
-import { canSee, visibilityToAssign } from '../access';
+import { canSee, maySpread, visibilityToAssign } from '../access';
+import { isEventOver } from '../briefing';
 import * as field from '../fields';
 import type { Day, Item, Occurrence } from '../model';
 import { anchorOf, nextDayOfPart, occurrenceOn, partHolding, partsOf, timingOf } from '../schedule';
 import { dayOf, earlier, later } from '../time';
 import { logItemEdit } from './activity';
-import { carryContext, carryTicks } from './carry';
+import { carryBriefing, carryContext, carryMedicineLog, carryTicks } from './carry';
 import { reexpand } from './expansion';
 import { managedItem } from './guards';
 import { createItem, itemFields, itemPatch, patchedItem, scheduleChanged } from './items';
@@ -40,6 +41,17 @@ function endPart(tx: Transaction, part: Item, cut: Day, successorId: string): vo
   alignItemReminders(tx, ended);
 }
 
+/** A finished part no longer receives briefing edits, so an unfinished part is preferred. */
+function findBriefingSource(tx: Transaction, source: Item): Item {
+  const unfinishedPart = [source, ...partsOf(tx, source)].find(
+    (part) =>
+      canSee(tx.actor, part) &&
+      maySpread(part, source) &&
+      !isEventOver(tx, part, tx.zone, tx.context.now),
+  );
+  return unfinishedPart ?? source;
+}
+
 export const seriesRules = {
   /** "All future": from `day` on, the series continues as the item `newId`, with these changes. */
   split: rule(
@@ -62,6 +74,7 @@ export const seriesRules = {
       if (reached.some((part) => !canSee(tx.actor, part) && part.seriesFrom !== part.seriesUntil)) {
         throw invalid('Later dates of this series can’t be changed. Edit one date at a time.');
       }
+      const briefingSource = findBriefingSource(tx, source);
       for (const part of reached) if (canSee(tx.actor, part)) endPart(tx, part, cut, newId);
 
       // It keeps its creator, which only a derived write may do.
@@ -73,6 +86,7 @@ export const seriesRules = {
       reexpand(tx, item);
       alignItemReminders(tx, item);
       carryContext(tx, source, item);
+      carryBriefing(tx, briefingSource, item);
       logItemEdit(tx, base, item);
     },
   ),
@@ -98,7 +112,9 @@ export const seriesRules = {
         visibility: visibilityToAssign(assignees, source),
       });
       carryContext(tx, source, item);
+      carryBriefing(tx, source, item);
       carryTicks(tx, occurrence, item);
+      carryMedicineLog(tx, occurrence, item);
       saveOccurrence(tx, source, { ...occurrence, status: 'skipped' });
     },
   ),

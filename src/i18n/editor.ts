@@ -165,7 +165,7 @@ export const editor = {
     title: 'Someone else covers this date',
     who: 'Who covers it',
     explain:
-      'This date becomes an item of its own, with a copy of the description, checklist, photos, pinned notes and any briefing. The other dates stay as they are.',
+      'This date becomes an item of its own, with a copy of the description, checklist, photos, pinned notes, any briefing and any medicine logged that day. The other dates stay as they are.',
     seenBy: (names: string): string => `${names} will see it.`,
     needsSomeone: 'Choose who covers it.',
     confirm: 'Hand over this date',

@@ -81,3 +81,36 @@ test('an edit reaches every part of a series that is not over', () => {
   maya.does('caregiverInfo', 'update', { itemId, emergencyNote: 'New plan' });
   expect(parts.map((id) => info(id).emergencyNote)).toEqual(['Call us', 'New plan', 'New plan']);
 });
+
+test('a split from a finished part keeps the current briefing of the series', () => {
+  const { clock, maya, itemId, info, at } = nightOut({ recurrence: 'FREQ=WEEKLY' });
+  const [secondPartId, thirdPartId] = [randomUUID(), randomUUID()];
+  maya.does('items', 'split', { id: itemId, newId: secondPartId, day: '2027-01-15' });
+  clock.now = at('2027-01-11', '09:00');
+  maya.does('caregiverInfo', 'update', { itemId: secondPartId, emergencyNote: 'New plan' });
+  maya.does('items', 'split', { id: itemId, newId: thirdPartId, day: '2027-01-08' });
+  expect(info(thirdPartId).emergencyNote).toBe('New plan');
+});
+
+test('a split does not copy the briefing of a managers-only part to a shared part', () => {
+  const { clock, maya, itemId, info, at } = nightOut({ recurrence: 'FREQ=WEEKLY' });
+  const [secondPartId, thirdPartId] = [randomUUID(), randomUUID()];
+  const restricted = { newId: secondPartId, day: '2027-01-15', visibility: 'managers' };
+  maya.does('items', 'split', { id: itemId, ...restricted });
+  clock.now = at('2027-01-11', '09:00');
+  maya.does('caregiverInfo', 'update', { itemId: secondPartId, emergencyNote: 'Managers only' });
+  maya.does('items', 'split', { id: itemId, newId: thirdPartId, day: '2027-01-08' });
+  expect(info(thirdPartId).emergencyNote).toBe('Call us');
+});
+
+test('a covered date receives its own medicine log entries and no other note', () => {
+  const { on, maya, sam, rosa, itemId } = nightOut({ recurrence: 'FREQ=DAILY' });
+  const day = '2027-01-09';
+  sam.adds('notes', { itemId, day: '2027-01-08', logKind: 'medicine', body: 'Previous date' });
+  sam.adds('notes', { itemId, day, logKind: 'medicine', body: '5 ml' });
+  sam.adds('notes', { itemId, day, body: 'I have to leave early' });
+  const newId = randomUUID();
+  maya.does('items', 'cover', { id: itemId, newId, day, assigneeIds: [rosa.id] });
+  const [occurrence] = on('occurrences', newId);
+  expect(on('notes', newId)).toMatchObject([{ body: '5 ml', occurrenceId: occurrence.id }]);
+});
