@@ -2,21 +2,21 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { createFamily, type Person } from '../support/client';
+import { NOON_OFFSET_HOURS, NOON_TIME_ZONE } from '../support/noonTimeZone';
 import { startProductionServer, type ProductionServer } from '../support/productionServer';
 import { signedInPage } from '../support/signedInPage';
 
 export { expect };
 
-/** Hours ahead of UTC where it is now about noon, so that no test runs into midnight. */
-const NOON_OFFSET = 12 - new Date().getUTCHours();
-
-export const ZONE = `Etc/GMT${NOON_OFFSET > 0 ? '-' : '+'}${Math.abs(NOON_OFFSET)}`;
+export const ZONE = NOON_TIME_ZONE;
 
 /** A day, and a time on it, in the zone of the `family` fixture. */
 export const day = (fromToday: number) =>
-  new Date(Date.now() + (NOON_OFFSET + 24 * fromToday) * 3_600_000).toISOString().slice(0, 10);
+  new Date(Date.now() + (NOON_OFFSET_HOURS + 24 * fromToday) * 3_600_000)
+    .toISOString()
+    .slice(0, 10);
 export const at = (fromToday: number, time = '00:00') =>
-  new Date(Date.parse(`${day(fromToday)}T${time}Z`) - NOON_OFFSET * 3_600_000).toISOString();
+  new Date(Date.parse(`${day(fromToday)}T${time}Z`) - NOON_OFFSET_HOURS * 3_600_000).toISOString();
 
 /** Chromium itself reports each failed request, which tests of going offline bring about. */
 const NETWORK_REPORT = /^(Failed to load resource|WebSocket connection to)/;

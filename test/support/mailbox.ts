@@ -1,5 +1,6 @@
 // A real SMTP server on a free port, which keeps what it is sent.
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { until } from './until';
@@ -19,8 +20,8 @@ async function listen(port: number, messages: ReceivedMail[]) {
     disableReverseLookup: true,
     closeTimeout: 50,
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject, text, html }) => {
-        messages.push({ to: envelope.rcptTo[0].address, subject, text, html });
+      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+        messages.push({ to: envelope.rcptTo[0]!.address, subject, text, html: html || '' });
         done();
       }, done);
     },
@@ -35,7 +36,7 @@ export async function startMailbox() {
   const messages: ReceivedMail[] = [];
   const taken = new Set<ReceivedMail>();
   let smtp = await listen(0, messages);
-  const { port } = smtp.server.address();
+  const { port } = smtp.server.address() as AddressInfo;
 
   const to = (address: string, subject = /./) =>
     messages.filter(
