@@ -49,7 +49,7 @@ export function logActivity(
 ): void {
   if (!tx.context.isServer) return;
   const position = linesOn(tx, item, occurrence).length;
-  tx.derive('activities', {
+  tx.deriveNew('activities', {
     id: derivedId('activity', item.id, occurrence?.id ?? '', tx.at, position),
     householdId: tx.householdId,
     itemId: item.id,

@@ -173,6 +173,23 @@ test('a batch is stored even when row security would refuse its net writes', asy
   );
 });
 
+test('a batch that creates and completes an item is stored in one transaction', async () => {
+  const { owner } = await createFamily(server);
+  const id = randomUUID();
+  await owner.send(
+    owner.op('items', 'insert', { id, title: 'Bins' }),
+    owner.op('occurrences', 'update', {
+      id: occurrenceId({ id, seriesId: null }, null),
+      status: 'done',
+    }),
+  );
+  const stamps = await server.database.sql(
+    'select stamp from items where id = $1 union select stamp from occurrences where item_id = $1',
+    [id],
+  );
+  expect(stamps).toHaveLength(1);
+});
+
 test('an op that can’t be stored holds up no other, and its text stays out of the log', async () => {
   const { owner } = await createFamily(server);
   await server.database.sql(`alter table items add check (title <> 'Unstorable')`);

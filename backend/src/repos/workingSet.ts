@@ -61,10 +61,12 @@ export class WorkingSet implements RowReader {
   apply({ writes, alerts }: { writes: Write[]; alerts: Alert[] }): void {
     for (const write of writes) {
       const { before, derived } = this.changes.get(write.table + write.id) ?? write;
+      // The request role can't insert occurrences, so a new one stays derived when a later op edits it.
+      const isNewOccurrence = write.table === 'occurrences' && !before;
       this.changes.set(write.table + write.id, {
         ...write,
         before,
-        derived: derived && write.derived,
+        derived: derived && (write.derived || isNewOccurrence),
       });
       this.rows.write(write.table, write.id, write.after);
     }
