@@ -91,6 +91,12 @@ export function startOf(occurrence: Occurrence): Instant | null {
   return occurrence.overrideStartAt ?? occurrence.occursAt;
 }
 
+/** The local day on which `occurrence` starts, or null if it is undated. */
+export function getStartDay(occurrence: Occurrence, zone: string): Day | null {
+  const start = startOf(occurrence);
+  return start && dayOf(start, zone);
+}
+
 /** The times of one occurrence, or of the item as it was entered. */
 export function timingOf(item: Schedule, occurrence: Occurrence | null, zone: string): Timing {
   const anchor = anchorOf(item);
@@ -117,6 +123,13 @@ export function daySpan({ start, end, allDay }: Timing, zone: string): [Day, Day
 export function finishOf({ start, end, allDay }: Timing, zone: string): Instant | null {
   const last = end ?? start;
   return last && allDay ? instantOf(addDays(dayOf(last, zone), 1), '00:00', zone) : last;
+}
+
+/** An event is never overdue, and an all-day item only after its day. */
+export function isOverdue(item: Item, occurrence: Occurrence, zone: string, now: Instant): boolean {
+  if (item.kind === 'event' || occurrence.status !== 'open') return false;
+  const deadline = finishOf(timingOf(item, occurrence, zone), zone);
+  return deadline !== null && deadline < now;
 }
 
 export function partsOf(rows: RowReader, item: Item): readonly Item[] {

@@ -1,6 +1,8 @@
 import { LIMITS } from '../limits';
 import type { Attachment } from '../model';
+import { carryPhoto } from './carry';
 import { byId, managedItem, requireManager, workableItem } from './guards';
+import { findPropagationTargets } from './laterParts';
 import { workableNote } from './notes';
 import { forbidden, invalid, rule, type Transaction } from './transaction';
 
@@ -15,26 +17,40 @@ export function photoHolder(tx: Transaction, place: Pick<NewPhoto, 'itemId' | 'n
   return note.itemId;
 }
 
+/** A null `noteId` selects the photos of the item itself. */
+function findPhotos(tx: Transaction, itemId: string, noteId: string | null): Attachment[] {
+  return tx.find('attachments', 'itemId', itemId).filter((photo) => photo.noteId === noteId);
+}
+
 /** For the upload route. A repeated upload gives the row of the first. */
 export function addPhoto(tx: Transaction, photo: NewPhoto): Attachment {
   const existing = tx.get('attachments', photo.id);
   const itemId = photoHolder(tx, existing ?? photo);
   if (existing) return existing;
-  const held = tx.find('attachments', 'itemId', itemId);
-  if (held.filter(({ noteId }) => noteId === photo.noteId).length >= LIMITS.photos) {
+  if (findPhotos(tx, itemId, photo.noteId).length >= LIMITS.photos) {
     throw invalid(`Up to ${LIMITS.photos} photos can be added.`);
   }
   const { householdId, userId } = tx.actor;
   const row = { ...photo, householdId, itemId, uploadedBy: userId, createdAt: tx.at };
+  const laterParts = photo.noteId ? [] : findPropagationTargets(tx, tx.need('items', itemId));
+  for (const part of laterParts) {
+    if (findPhotos(tx, part.id, null).length < LIMITS.photos) carryPhoto(tx, row, part, null);
+  }
   return tx.put('attachments', row);
 }
 
 export const attachmentRules = {
   delete: rule(byId, (tx, { id }) => {
     const photo = tx.need('attachments', id);
-    workableItem(tx, photo.itemId);
+    const item = workableItem(tx, photo.itemId);
     if (!photo.noteId || photo.uploadedBy !== tx.actor.userId) requireManager(tx);
     tx.remove('attachments', id);
+    for (const part of findPropagationTargets(tx, item)) {
+      const copy = findPhotos(tx, part.id, null).find(
+        ({ storagePath }) => storagePath === photo.storagePath,
+      );
+      if (copy) tx.deriveRemoval('attachments', copy.id);
+    }
     const note = photo.noteId && tx.get('notes', photo.noteId);
     if (note) tx.derive('notes', { ...note, photoCount: Math.max(0, note.photoCount - 1) });
   }),

@@ -3,12 +3,12 @@ import { z } from 'zod';
 import { canSee, maySpread } from '../access';
 import { isEventOver } from '../briefing';
 import * as field from '../fields';
-import { derivedId } from '../ids';
 import { LIMITS } from '../limits';
 import { BRIEFING_SECTIONS, BRIEFING_TEXTS } from '../model';
 import type { CaregiverInfo, Item, RoutineStep } from '../model';
 import { partsOf } from '../schedule';
 import { readsDifferently, withCopies } from './briefingCopies';
+import { briefingReadId } from './carry';
 import { byId, managedItem, visibleItem, workableItem } from './guards';
 import { Merge } from './merge';
 import { locateOccurrence, markStarted, onOccurrence } from './occurrences';
@@ -120,7 +120,7 @@ export const briefingReadRules = {
     (tx, { itemId, version, ...ref }) => {
       const occurrence = locateOccurrence(tx, visibleItem(tx, itemId), ref);
       const { userId, householdId } = tx.actor;
-      const id = derivedId('read', occurrence.id, userId);
+      const id = briefingReadId(occurrence.id, userId);
       const place = { itemId: visibleItem(tx, occurrence.itemId).id, occurrenceId: occurrence.id };
       if ((tx.get('briefingReads', id)?.readAt ?? '') > tx.at) return;
       tx.put('briefingReads', { id, householdId, ...place, userId, readAt: tx.at, version });

@@ -1,10 +1,16 @@
 // Copies an item's context to an item that takes over some of its days.
 import { carriedId, derivedId, occurrenceId } from '../ids';
-import type { Attachment, Item, Note, Occurrence } from '../model';
+import type { Attachment, ChecklistEntry, Item, Note, Occurrence } from '../model';
+import { partsOf } from '../schedule';
 import { withCopies } from './briefingCopies';
 import type { Transaction } from './transaction';
 
-function carryPhoto(tx: Transaction, photo: Attachment, to: Item, noteId: string | null): void {
+export function carryPhoto(
+  tx: Transaction,
+  photo: Attachment,
+  to: Item,
+  noteId: string | null,
+): void {
   tx.derive('attachments', {
     ...photo,
     id: carriedId(to.id, photo.storagePath),
@@ -20,16 +26,18 @@ export function carryNote(tx: Transaction, note: Note, to: Item): void {
   for (const photo of tx.find('attachments', 'noteId', note.id)) carryPhoto(tx, photo, to, id);
 }
 
+export function carryEntry(tx: Transaction, entry: ChecklistEntry, to: Item): void {
+  const id = carriedId(to.id, entry.entryKey);
+  tx.derive('checklistEntries', { ...entry, id, itemId: to.id, done: false });
+}
+
 export function muteId(itemId: string, userId: string): string {
   return derivedId('mute', itemId, userId);
 }
 
 export function carryContext(tx: Transaction, from: Item, to: Item): void {
   const itemId = to.id;
-  for (const entry of tx.find('checklistEntries', 'itemId', from.id)) {
-    const id = carriedId(itemId, entry.entryKey);
-    tx.derive('checklistEntries', { ...entry, id, itemId, done: false });
-  }
+  for (const entry of tx.find('checklistEntries', 'itemId', from.id)) carryEntry(tx, entry, to);
   for (const photo of tx.find('attachments', 'itemId', from.id)) {
     if (!photo.noteId) carryPhoto(tx, photo, to, null);
   }
@@ -68,5 +76,33 @@ export function carryMedicineLog(tx: Transaction, from: Occurrence, to: Item): v
   for (const note of tx.find('notes', 'itemId', from.itemId)) {
     if (note.occurrenceId !== from.id || note.logKind !== 'medicine' || note.deletedAt) continue;
     carryNote(tx, { ...note, occurrenceId: occurrenceId(to, null), day: null }, to);
+  }
+}
+
+export function briefingReadId(occurrence: string, userId: string): string {
+  return derivedId('read', occurrence, userId);
+}
+
+/** Re-points the ticks, briefing reads and notes of `from` at `to`, an occurrence of the same item. */
+export function moveProgress(tx: Transaction, from: Occurrence, to: Occurrence): void {
+  for (const tick of tx.find('stepTicks', 'occurrenceId', from.id)) {
+    tx.derive('stepTicks', { ...tick, occurrenceId: to.id });
+  }
+  for (const tick of tx.find('checklistTicks', 'occurrenceId', from.id)) {
+    const id = checklistTickId(to.id, tick.entryKey);
+    tx.deriveRemoval('checklistTicks', tick.id);
+    tx.derive('checklistTicks', { ...tick, id, occurrenceId: to.id });
+  }
+  for (const read of tx.find('briefingReads', 'itemId', from.itemId)) {
+    if (read.occurrenceId !== from.id) continue;
+    const id = briefingReadId(to.id, read.userId);
+    tx.deriveRemoval('briefingReads', read.id);
+    tx.derive('briefingReads', { ...read, id, occurrenceId: to.id });
+  }
+  for (const part of partsOf(tx, tx.need('items', to.itemId))) {
+    for (const note of tx.find('notes', 'itemId', part.id)) {
+      if (note.occurrenceId !== from.id) continue;
+      tx.derive('notes', { ...note, occurrenceId: to.id, day: to.day });
+    }
   }
 }

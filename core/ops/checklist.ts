@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { isManager } from '../access';
 import * as field from '../fields';
 import { LIMITS } from '../limits';
-import type { ChecklistEntry } from '../model';
-import { checklistTickId } from './carry';
+import type { ChecklistEntry, Item } from '../model';
+import { carryEntry, checklistTickId } from './carry';
 import { byId, managedItem, visibleItem, workableItem } from './guards';
+import { findPropagationTargets } from './laterParts';
 import { Merge } from './merge';
 import { locateOccurrence, markStarted, onOccurrence } from './occurrences';
 import { invalid, rule, type Transaction } from './transaction';
@@ -46,13 +47,20 @@ function tick(
   if (!occurrence.day) tx.derive('checklistEntries', { ...entry, done });
 }
 
+/** The copies of `entry` on the parts of the series that follow `item`. */
+function findLaterCopies(tx: Transaction, item: Item, entry: ChecklistEntry): ChecklistEntry[] {
+  return findPropagationTargets(tx, item)
+    .flatMap((part) => tx.find('checklistEntries', 'itemId', part.id))
+    .filter(({ entryKey }) => entryKey === entry.entryKey);
+}
+
 export const checklistRules = {
   insert: rule(
     entryFields.extend({ itemId: field.id, text: checklistText }),
     (tx, { id, itemId, text, position, done, ...ref }) => {
       const existing = tx.get('checklistEntries', id);
       const { length } = tx.find('checklistEntries', 'itemId', itemId);
-      managedItem(tx, existing?.itemId ?? itemId);
+      const item = managedItem(tx, existing?.itemId ?? itemId);
       if (existing) return;
       if (length >= LIMITS.checklist) {
         throw invalid(`A checklist holds up to ${LIMITS.checklist} entries.`);
@@ -67,6 +75,10 @@ export const checklistRules = {
         entryKey: id,
         edits: {},
       });
+      for (const part of findPropagationTargets(tx, item)) {
+        const entryCount = tx.find('checklistEntries', 'itemId', part.id).length;
+        if (entryCount < LIMITS.checklist) carryEntry(tx, entry, part);
+      }
       if (done) tick(tx, entry, done, ref);
     },
   ),
@@ -80,14 +92,19 @@ export const checklistRules = {
       (text ?? entry.text) === entry.text && (position ?? entry.position) === entry.position;
     const isEcho = isSame && done !== undefined && !isManager(tx.actor);
     if (!isEcho && (text !== undefined || position !== undefined)) {
-      managedItem(tx, entry.itemId);
+      for (const copy of findLaterCopies(tx, managedItem(tx, entry.itemId), entry)) {
+        tx.derive('checklistEntries', new Merge(tx, copy).fields({ text, position }).row);
+      }
       entry = tx.put('checklistEntries', new Merge(tx, entry).fields({ text, position }).row);
     }
     if (done !== undefined) tick(tx, entry, done, ref);
   }),
 
   delete: rule(byId, (tx, { id }) => {
-    managedItem(tx, tx.need('checklistEntries', id).itemId);
+    const entry = tx.need('checklistEntries', id);
+    for (const copy of findLaterCopies(tx, managedItem(tx, entry.itemId), entry)) {
+      tx.deriveRemoval('checklistEntries', copy.id);
+    }
     tx.remove('checklistEntries', id);
   }),
 };

@@ -1,8 +1,9 @@
 // Keeps an item's stored occurrences in step with its schedule.
 import { LIMITS } from '../limits';
 import type { Day, Item, Occurrence } from '../model';
-import { daysOfPart, nextDayOfPart, occurrenceOn } from '../schedule';
+import { daysOfPart, getStartDay, nextDayOfPart, occurrenceOn } from '../schedule';
 import { addDays, dayOf, later } from '../time';
+import { moveProgress } from './carry';
 import { alignReminders } from './reminders';
 import type { Transaction } from './transaction';
 
@@ -21,7 +22,7 @@ function earliestDay(tx: Transaction): Day {
   return addDays(later(dayOf(tx.at, tx.zone), oldest), -LIMITS.expandDays);
 }
 
-function wantedOccurrences(tx: Transaction, item: Item): Occurrence[] {
+function listExpectedOccurrences(tx: Transaction, item: Item): Occurrence[] {
   if (!item.recurrence) return item.seriesUntil ? [] : [occurrenceOn(item, null, tx.zone)];
   return daysToStore(tx, item, earliestDay(tx)).map((day) => occurrenceOn(item, day, tx.zone));
 }
@@ -37,7 +38,7 @@ function addOccurrences(tx: Transaction, item: Item, occurrences: Occurrence[]):
 }
 
 export function expandNewItem(tx: Transaction, item: Item): void {
-  addOccurrences(tx, item, wantedOccurrences(tx, item));
+  addOccurrences(tx, item, listExpectedOccurrences(tx, item));
 }
 
 /** For the daily job: adds the missing days from `from` to the horizon, and changes no other. */
@@ -48,25 +49,57 @@ export function extendSeries(tx: Transaction, item: Item, from: Day): void {
   addOccurrences(tx, item, occurrences);
 }
 
+/**
+ * Switching a repeat on or off changes the id of the occurrence on that date. Returns the member of
+ * `candidates` that represents the same date as `stored`; for an undated `stored`, the first.
+ */
+function findReplacement(
+  tx: Transaction,
+  stored: Occurrence,
+  candidates: readonly Occurrence[],
+): Occurrence | undefined {
+  const startDay = getStartDay(stored, tx.zone);
+  if (!startDay && stored.status === 'open') return candidates[0];
+  return candidates.find(
+    (candidate) => (!stored.day || !candidate.day) && getStartDay(candidate, tx.zone) === startDay,
+  );
+}
+
 /** After a schedule changed. An occurrence that someone completed, ticked or deleted stays. */
 export function reexpand(tx: Transaction, item: Item): void {
-  const missing = new Map(wantedOccurrences(tx, item).map((wanted) => [wanted.id, wanted]));
-  const from = earliestDay(tx);
-  const kept: Occurrence[] = [];
+  const missing = new Map(listExpectedOccurrences(tx, item).map((each) => [each.id, each]));
+  const obsolete: Occurrence[] = [];
   for (const stored of tx.find('occurrences', 'itemId', item.id)) {
-    const wanted = missing.get(stored.id);
+    const expected = missing.get(stored.id);
     missing.delete(stored.id);
-    if (!wanted) {
-      const isHistory = item.recurrence && stored.day && stored.day < from;
-      if (stored.status !== 'open' || stored.started || isHistory) kept.push(stored);
-      else tx.deriveRemoval('occurrences', stored.id);
-    } else if (wanted.occursAt !== stored.occursAt && !(stored.day && stored.status === 'done')) {
+    if (!expected) {
+      obsolete.push(stored);
+    } else if (expected.occursAt !== stored.occursAt && !(stored.day && stored.status === 'done')) {
       const overrideStartAt = stored.day ? stored.overrideStartAt : null;
-      tx.derive('occurrences', { ...stored, occursAt: wanted.occursAt, overrideStartAt });
+      tx.derive('occurrences', { ...stored, occursAt: expected.occursAt, overrideStartAt });
     }
   }
+
+  const from = earliestDay(tx);
+  const kept: Occurrence[] = [];
+  for (const stored of obsolete) {
+    const isDeletedDate = stored.day && stored.status === 'skipped';
+    const replacement = !isDeletedDate && findReplacement(tx, stored, [...missing.values()]);
+    const isHistory = item.recurrence && stored.day && stored.day < from;
+    if (replacement) missing.delete(replacement.id);
+    if (replacement && stored.status === 'open') {
+      tx.derive('occurrences', { ...replacement, started: stored.started });
+      moveProgress(tx, stored, replacement);
+      tx.deriveRemoval('occurrences', stored.id);
+    } else if (stored.status !== 'open' || stored.started || isHistory) {
+      kept.push(stored);
+    } else {
+      tx.deriveRemoval('occurrences', stored.id);
+    }
+  }
+
   const taken = takenDays(tx, kept);
-  for (const wanted of missing.values()) {
-    if (!wanted.day || !taken.has(wanted.day)) tx.derive('occurrences', wanted);
+  for (const expected of missing.values()) {
+    if (!expected.day || !taken.has(expected.day)) tx.derive('occurrences', expected);
   }
 }

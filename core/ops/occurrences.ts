@@ -5,8 +5,8 @@ import * as field from '../fields';
 import { occurrenceId, seriesKey } from '../ids';
 import { LIMITS } from '../limits';
 import type { Day, Instant, Item, Occurrence } from '../model';
-import { occurrenceOn, partHolding, timingOf } from '../schedule';
-import { addMs, DAY_MS } from '../time';
+import { anchorOf, occurrenceOn, partHolding, timingOf } from '../schedule';
+import { addMs, DAY_MS, dayOf } from '../time';
 import { logActivity, logEdit } from './activity';
 import { refreshBriefing } from './briefingCopies';
 import { managedItem, requireManager, workableItem } from './guards';
@@ -19,6 +19,16 @@ export const onOccurrence = z.object({
   occurrenceId: field.id.nullish(),
   day: field.day.nullish(),
 });
+
+/** The occurrence that replaced the one on `day` when the repeat of `part` was switched on or off. */
+function findConverted(tx: Transaction, part: Item, day: Day | null): Occurrence | undefined {
+  const anchor = anchorOf(part);
+  if (!anchor) return undefined;
+  const anchorDay = dayOf(anchor, tx.zone);
+  if (part.recurrence && !day) return tx.get('occurrences', occurrenceId(part, anchorDay));
+  if (!part.recurrence && day === anchorDay) return tx.get('occurrences', occurrenceId(part, null));
+  return undefined;
+}
 
 /**
  * The named occurrence of the item's series, on whichever part holds it now. One that is not stored,
@@ -40,6 +50,9 @@ export function locateOccurrence(
   const named = ref.occurrenceId ?? day;
   if (!named || !item.seriesId || id !== occurrenceId(item, day)) throw removed();
   const part = partHolding(tx, item, day);
+  const converted = findConverted(tx, part, day);
+  if (converted?.status === 'skipped') throw removed();
+  if (converted) return converted;
   const made = tx.derive('occurrences', occurrenceOn(part, day, tx.zone));
   realignReminders(tx, part, made);
   return made;
