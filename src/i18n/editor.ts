@@ -136,11 +136,11 @@ export const editor = {
 
   scope: {
     title: 'Change which dates?',
-    onlyFuture:
-      'These changes can’t be made to one date alone. A single date can only be moved, or given to someone else.',
+    onlyFuture: 'This change can’t be made to this date alone.',
     once: 'Only this date',
     onceHint: (day: string): string => `${day} moves. The rest stay as they are.`,
-    coverHint: (day: string): string => `${day} becomes an item of its own.`,
+    coverHint: (day: string): string =>
+      `${day} becomes an item of its own. Notes stay with the other dates, unless pinned.`,
     future: 'This and all future dates',
     fromThen: (repeat: string, day: string): string => `${repeat}, starting ${day}.`,
     afterThis: (repeat: string): string => `${repeat} after this date.`,

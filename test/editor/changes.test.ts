@@ -152,10 +152,13 @@ describe('editing a repeat', () => {
     expect(scopes({ when: { day: '2027-01-23' } })).toEqual(['once', 'future']);
     expect(scopes({ when: { time: '21:00', endTime: '01:00' } })).toEqual(['once', 'future']);
     expect(scopes({ assigneeIds: [rosa.id] })).toEqual(['cover', 'future']);
-    expect(scopes({ when: { endTime: '23:00' } })).toEqual(['future']);
-    expect(scopes({ when: { time: '', endTime: '' } })).toEqual(['future']);
-    expect(scopes({ when: { day: '2027-01-23' }, title: 'Cinema' })).toEqual(['future']);
-    expect(scopes({ nextEntry: 'Coat' })).toEqual(['future']);
+    expect(scopes({ when: { endTime: '23:00' } })).toEqual(['cover', 'future']);
+    expect(scopes({ when: { time: '', endTime: '' } })).toEqual(['cover', 'future']);
+    expect(scopes({ when: { day: '2027-01-23' }, title: 'Cinema' })).toEqual(['cover', 'future']);
+    expect(scopes({ nextEntry: 'Coat' })).toEqual(['cover', 'future']);
+    expect(scopes({ when: { weekdays: [0, 4] } })).toEqual(['future']);
+    expect(scopes({ when: { repeat: 'none' } })).toEqual(['future']);
+    expect(scopes({ kind: 'task' })).toEqual(['future']);
     expect(scopes({ care: { routinesNote: 'Bed at 8' } })).toEqual(['whole']);
   });
 

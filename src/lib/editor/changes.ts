@@ -140,16 +140,31 @@ function dateMove({ job: { occurrence }, to, zone }: Edit, itemId: string): Chan
   return { table: 'occurrences', op: 'update', payload: { id, itemId, day, overrideStartAt } };
 }
 
+/** Detaches the edited date as the one-off `newId`, then applies the remaining changes to it. */
+function buildCoverChanges(edit: Edit): Change[] {
+  const { job, from, to, zone, newId } = edit;
+  const { assigneeIds } = to;
+  const toOneOff = (form: ItemForm): ItemForm => ({
+    ...form,
+    assigneeIds,
+    when: { ...form.when, repeat: 'none' },
+  });
+  const cover: Change = {
+    table: 'items',
+    op: 'cover',
+    payload: { id: job.item.id, newId, day: editedDay(edit), assigneeIds },
+  };
+  const patch = patchOf(toOneOff(from), toOneOff(to), zone);
+  if (Object.keys(patch).length === 0) return [cover];
+  return [cover, { table: 'items', op: 'update', payload: { ...patch, id: newId } }];
+}
+
 function itemChanges(edit: Edit, scope: Scope): Change[] {
   const { job, from, to, zone, newId } = edit;
   const { id } = job.item;
   const day = editedDay(edit);
   if (scope === 'once') return [dateMove(edit, id)];
-  if (scope === 'cover') {
-    return [
-      { table: 'items', op: 'cover', payload: { id, newId, day, assigneeIds: to.assigneeIds } },
-    ];
-  }
+  if (scope === 'cover') return buildCoverChanges(edit);
 
   const patch = patchOf(from, to, zone);
   if (scope === 'whole' && Object.keys(patch).length === 0) return [];

@@ -9,7 +9,7 @@ import { hasBriefing } from '../views/briefing';
 import { linkTo, type JobLink } from '../views/job';
 import { editedDay, isOffItsRepeat, patchOf, savedItemId, type Edit, type Scope } from './changes';
 import { checklistChanged } from './checklist';
-import { onlyStartMoved } from './when';
+import { hasSameRepeat, onlyStartMoved } from './when';
 
 /** The edit's own additions and removals, on top of what the item says now. */
 function sharingAfter({ job: { item }, from, to }: Edit): Sharing {
@@ -61,14 +61,13 @@ export function scopesFor(rows: RowReader, edit: Edit): Scope[] {
   if (!repeats || (changed.length === 0 && !contextChanged)) return ['whole'];
 
   const { day, status } = job.occurrence;
-  const only = (keys: readonly string[]): boolean =>
-    Boolean(day) &&
-    status !== 'skipped' &&
-    !contextChanged &&
-    changed.every((key) => keys.includes(key));
-  if (only(SCHEDULE_FIELDS) && onlyStartMoved(to.kind, from.when, to.when, zone))
+  if (!day || status === 'skipped') return ['future'];
+  const isScheduleOnly =
+    !contextChanged && changed.every((key) => SCHEDULE_FIELDS.some((name) => name === key));
+  if (isScheduleOnly && onlyStartMoved(to.kind, from.when, to.when, zone))
     return ['once', 'future'];
-  return only(['assigneeIds']) && status === 'open' ? ['cover', 'future'] : ['future'];
+  const canDetach = status === 'open' && from.kind === to.kind && hasSameRepeat(from.when, to.when);
+  return canDetach ? ['cover', 'future'] : ['future'];
 }
 
 /**

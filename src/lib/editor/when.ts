@@ -153,6 +153,12 @@ export function onlyStartMoved(kind: Kind, from: When, to: When, zone: string): 
   return sameSchedule(scheduleOf(kind, moved, zone), scheduleOf(kind, to, zone));
 }
 
+/** Whether `to` keeps the repeat settings of `from`. A rule that only follows the date is kept. */
+export function hasSameRepeat(from: When, to: When): boolean {
+  const [before, after] = [from, { ...to, day: from.day }].map(chosenRepeat);
+  return (before && formatRule(before)) === (after && formatRule(after));
+}
+
 export interface WhenProblem {
   field: keyof When;
   message: string;
