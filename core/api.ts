@@ -44,6 +44,12 @@ export interface Session {
   user: User;
 }
 
+/** A refresh token's first segment. `POST /auth/sign-out` accepts it, and `/auth/refresh` does not. */
+export function getRevocationToken(refreshToken: string): string {
+  const [firstSegment = ''] = refreshToken.split('.', 1);
+  return firstSegment;
+}
+
 export const displayName = field.label(LIMITS.name, 'Enter your name.');
 
 export const codeRequest = z.object({ email: field.email });

@@ -5,11 +5,11 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ignore, storageFailure } from '../lib/errors';
 import { startMinuteTicker } from '../lib/minuteTicker';
-import { Job } from '../lib/sync/job';
 import type { Ports } from '../ports';
 import type { Stop } from '../ports/device';
 import { shelvesOf } from '../store/shelves';
 import type { Ending, StartExtension } from './extension';
+import { RevocationQueue } from './revocations';
 import { Session } from './session';
 import { readUser } from './storedUser';
 import { pairOf, readTokens, storeTokens, Tokens, type TokenPair } from './tokens';
@@ -33,6 +33,7 @@ export class Client {
 
   private lastTurn: Promise<unknown> = Promise.resolve();
   private readonly cleanups: Stop[] = [];
+  private readonly revocations: RevocationQueue;
 
   constructor(
     readonly ports: Ports,
@@ -41,6 +42,8 @@ export class Client {
     this.started = this.followStoredTokens('expired').then(() =>
       this.store.setState({ started: true }),
     );
+    this.revocations = new RevocationQueue(ports);
+    this.revocations.start();
     const [now, stopTicking] = startMinuteTicker(ports);
     this.now = now;
     this.cleanups.push(
@@ -85,6 +88,7 @@ export class Client {
   /** Ends all work and leaves the disk as it is, as closing the app does. */
   stop(): void {
     for (const cleanup of this.cleanups) cleanup();
+    this.revocations.stop();
     this.session?.stop();
   }
 
@@ -123,7 +127,7 @@ export class Client {
       const stored = await readTokens(this.ports);
       if (stored?.userId === session.user.id) {
         await storeTokens(this.ports, null).catch(storageFailure);
-        if (ending === 'signedOut') this.revoke(stored.refreshToken);
+        if (ending === 'signedOut') await this.revocations.enqueueSession(stored.refreshToken);
       }
       this.ports.tabs.announce(ending);
       await this.close(ending);
@@ -137,13 +141,6 @@ export class Client {
     const expiredEmail = ending === 'expired' ? session.user.email : null;
     this.store.setState({ session: null, expiredEmail });
     await session.wipe(ending);
-  }
-
-  /** Tells the server, and without a connection keeps trying for as long as the app runs. */
-  private revoke(refreshToken: string): void {
-    const job = new Job(this.ports.clock, () => this.ports.accounts.signOut(refreshToken));
-    this.cleanups.push(() => job.stop());
-    job.request();
   }
 }
 

@@ -71,8 +71,8 @@ test('signing out offline wipes the device, and ends the session once the server
 
   await client.signOut();
   await drafts.set(itemId, 'A last keystroke');
-  expect([device.storage.dump(), device.secret.value, events]).toEqual([
-    '',
+  expect([[...device.storage.entries.keys()], device.secret.value, events]).toEqual([
+    [expect.stringMatching(/^porchnote\/revocations\//)],
     null,
     ['stop', 'signedOut'],
   ]);
@@ -80,6 +80,32 @@ test('signing out offline wipes the device, and ends the session once the server
   device.clock.advance(1000);
   await eventually(() => expect(backend.me()).rejects.toMatchObject({ status: 401 }));
   expect(maya.notes(itemId)).toEqual([]);
+});
+
+test('an offline sign-out ends the session after a restart', async () => {
+  const { client, device } = await found(world);
+  const { backend } = client.session;
+  device.network.setOnline(false);
+  await client.signOut();
+  client.stop();
+
+  device.network.setOnline(true);
+  await launch(device);
+
+  await eventually(() => expect(device.storage.dump()).toBe(''));
+  await expect(backend.me()).rejects.toMatchObject({ status: 401 });
+});
+
+test('the token stored by an offline sign-out cannot refresh the session', async () => {
+  const { client, device } = await found(world);
+  device.network.setOnline(false);
+  await client.signOut();
+  client.stop();
+  const [storedKey] = device.storage.entries.keys();
+
+  const refresh = world.ports(device.clock).accounts.refresh(storedKey.split('/').at(-1));
+
+  await expect(refresh).rejects.toMatchObject({ status: 401 });
 });
 
 test('a removed member’s device clears that household and keeps their others', async () => {

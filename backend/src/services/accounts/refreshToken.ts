@@ -1,9 +1,15 @@
 // A session's refresh tokens share a random part, and each carries its number under a signature. So
 // a database restored from a backup still knows a token that was given out after the backup.
 import { randomBytes, timingSafeEqual } from 'node:crypto';
+import { getRevocationToken } from '@porchnote/core/api';
 import type { Secrets } from '../../adapters/secrets';
 
 const SHAPE = /^([\w-]{43})\.(0|[1-9]\d{0,8})\.[\w-]{43}$/;
+
+/** The session's `tokenHash`, from either a refresh token or its revocation token. */
+export function hashSessionToken(secrets: Secrets, token: string): string {
+  return secrets.hash('refresh', getRevocationToken(token));
+}
 
 export class RefreshToken {
   private constructor(
@@ -31,7 +37,7 @@ export class RefreshToken {
 
   /** What the database knows the session by. */
   get sessionHash(): string {
-    return this.secrets.hash('refresh', this.random);
+    return hashSessionToken(this.secrets, this.random);
   }
 
   next(): RefreshToken {

@@ -11,7 +11,7 @@ import type { Deps } from '../deps';
 import { Failure, signedOut } from '../failure';
 import { codeMail } from '../mail/wording';
 import { isPassword, replacePassword } from './passwords';
-import { RefreshToken } from './refreshToken';
+import { hashSessionToken, RefreshToken } from './refreshToken';
 import { accountOf, userOf } from './user';
 
 const CODE_MINUTES = 10;
@@ -65,9 +65,8 @@ export class SignInService {
 
   async signOut(refreshToken: string): Promise<void> {
     const { db, secrets } = this.deps;
-    const token = RefreshToken.read(secrets, refreshToken);
-    if (!token) return;
-    await db.transaction((connection) => sessions.endSessionHolding(connection, token.sessionHash));
+    const tokenHash = hashSessionToken(secrets, refreshToken);
+    await db.transaction((connection) => sessions.endSessionHolding(connection, tokenHash));
   }
 
   /** The session is looked up every time, so ending it takes effect at once. */
