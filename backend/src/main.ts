@@ -15,6 +15,9 @@ async function main(): Promise<void> {
   if (settings.authSecret.length < SECRET_LENGTH) {
     logger.warn(`AUTH_SECRET is short. Use ${SECRET_LENGTH} or more random characters.`);
   }
+  if (new URL(settings.publicUrl).pathname !== '/') {
+    logger.warn('PUBLIC_URL has a path, but the browser app only works at the root of its host.');
+  }
   const built = fileURLToPath(new URL('../web', import.meta.url));
   const webDir = existsSync(built) ? built : undefined;
   if (!webDir) logger.warn('dist/web is missing, so only the API is served.');
@@ -30,8 +33,7 @@ async function main(): Promise<void> {
   logger.info({ url: server.url }, 'Porchnote is listening');
 }
 
-main().catch((error: NodeJS.ErrnoException) => {
-  const cause = error.cause instanceof Error ? error.cause : error;
-  console.error(`Porchnote could not start: ${cause.message || error.code}`);
+main().catch((error: Error) => {
+  console.error(`Porchnote could not start: ${error.message}`);
   process.exit(1);
 });

@@ -20,6 +20,7 @@ import { serveLive } from './routes/live';
 import { createServices } from './services';
 import type { Deps } from './services/deps';
 import { RateLimits } from './services/rateLimits';
+import { runWithSetting } from './settings';
 
 export interface ServerOptions extends AppOptions {
   mailer: Mailer;
@@ -85,14 +86,18 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     for (const undo of started.splice(0).reverse()) await undo();
   };
   try {
-    await mkdir(photoDir, { recursive: true });
-    await access(photoDir, constants.W_OK);
-    await prepareDatabase(databaseUrl, workerLogger(deps.log));
+    await runWithSetting('PHOTO_DIR', async () => {
+      await mkdir(photoDir, { recursive: true });
+      await access(photoDir, constants.W_OK);
+    });
+    await runWithSetting('DATABASE_URL', () =>
+      prepareDatabase(databaseUrl, workerLogger(deps.log)),
+    );
     await recordLulls(deps.db);
     await listener.start();
     started.push(await startWorker(deps, databaseUrl));
     started.push(() => drain(http), serveLive(http, services.live));
-    await once(http.listen(port, host), 'listening');
+    await runWithSetting('HOST and PORT', () => once(http.listen(port, host), 'listening'));
   } catch (error) {
     await stop();
     throw error;

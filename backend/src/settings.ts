@@ -38,7 +38,12 @@ const optional = <T>(schema: z.ZodType<T, string>): z.ZodType<T | undefined> =>
 
 const environment = z.object({
   DATABASE_URL: given.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
-  SMTP_URL: given.regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
+  SMTP_URL: given
+    .regex(/^smtps?:\/\//, { error: 'must start with smtp:// or smtps://', abort: true })
+    .refine(
+      (value) => URL.canParse(value) && new URL(value).hostname !== '',
+      'must have a host, and any login must be percent-encoded',
+    ),
   MAIL_FROM: given.includes('@', 'must hold an e-mail address'),
   AUTH_SECRET: given.min(16, 'must have at least 16 characters (try `openssl rand -hex 32`)'),
   PUBLIC_URL: given.pipe(
@@ -88,4 +93,16 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     androidPackage: data.ANDROID_PACKAGE,
     androidFingerprints: data.ANDROID_CERT_SHA256,
   };
+}
+
+/** Runs a start-up step, and prefixes its error with the `settingName` that the step depends on. */
+export async function runWithSetting(
+  settingName: string,
+  step: () => Promise<unknown>,
+): Promise<void> {
+  await step().catch((error: NodeJS.ErrnoException) => {
+    // Drizzle's own message is the failed SQL, and Node's AggregateError has only a code.
+    const { message } = error.cause instanceof Error ? error.cause : error;
+    throw new Error(`${settingName}: ${message || error.code}`, { cause: error });
+  });
 }

@@ -1,9 +1,11 @@
+import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '../../backend/src/settings';
+import { findPostgres, runSql, withDatabase } from '../../dev/database';
 import { call } from '../support/client';
 import { startTestServer } from '../support/server';
 import { createSurroundings } from '../support/surroundings';
@@ -35,6 +37,41 @@ test('every missing or wrong setting is named', () => {
   expect(() =>
     readSettings({ ...mended, IOS_APP_ID: 'app.porchnote', ANDROID_CERT_SHA256: 'AB' }),
   ).toThrow(/^IOS_APP_ID must.* ANDROID_CERT_SHA256 must/);
+});
+
+test.each(['smtp://', 'smtp://user:pass#word@mail.example.com'])(
+  'the malformed SMTP_URL %s is rejected by name',
+  (SMTP_URL) => {
+    expect(() => readSettings({ SMTP_URL })).toThrow('SMTP_URL must have a host');
+  },
+);
+
+test('an unusable PHOTO_DIR is named in the start-up error', async () => {
+  await expect(startTestServer({ settings: { photoDir: 'package.json/photos' } })).rejects.toThrow(
+    /^PHOTO_DIR: ENOTDIR/,
+  );
+});
+
+test('a port in use is named in the start-up error', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.stop);
+  await expect(
+    startTestServer({ beside: server, settings: { port: server.port } }),
+  ).rejects.toThrow(/^HOST and PORT: listen EADDRINUSE/);
+});
+
+test('a database whose encoding cannot store all of Unicode is rejected', async () => {
+  const serverUrl = await findPostgres();
+  const name = `porchnote_test_${randomBytes(6).toString('hex')}`;
+  await runSql(
+    serverUrl,
+    `create database ${name} template template0 encoding 'LATIN1' locale 'C'`,
+  );
+  onTestFinished(async () => void (await runSql(serverUrl, `drop database ${name} with (force)`)));
+  const databaseUrl = withDatabase(serverUrl, name);
+  await expect(startTestServer({ settings: { databaseUrl } })).rejects.toThrow(
+    'DATABASE_URL: The database encoding is LATIN1.',
+  );
 });
 
 test('two servers can migrate together, and none starts without row security', async () => {

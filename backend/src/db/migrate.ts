@@ -8,6 +8,21 @@ import { createPool } from './database';
 import { REQUEST_ROLE } from './policies';
 import { TABLE_SQL } from './synced';
 
+/** SQL_ASCII stores UTF-8 bytes unconverted. Every other encoding rejects some of what users type. */
+const SUPPORTED_ENCODINGS = ['UTF8', 'SQL_ASCII'];
+
+async function checkPrerequisites(client: pg.PoolClient): Promise<void> {
+  const { rows } = await client.query<{ encoding: string; isOwner: boolean }>(
+    `select getdatabaseencoding() as encoding, pg_has_role($1, 'member') as "isOwner"`,
+    [REQUEST_ROLE],
+  );
+  const { encoding, isOwner } = rows[0]!;
+  if (!isOwner) throw new Error('The login must own the database.');
+  if (!SUPPORTED_ENCODINGS.includes(encoding)) {
+    throw new Error(`The database encoding is ${encoding}. Create it with --encoding UTF8.`);
+  }
+}
+
 async function checkRowSecurity(client: pg.PoolClient): Promise<void> {
   await client.query(`begin;
     insert into households (id, household_id, stamp, name, time_zone, owner_id, created_at, edits)
@@ -29,6 +44,7 @@ export async function prepareDatabase(connectionString: string, logger: Logger):
   const pgPool = createPool({ connectionString, max: 2 });
   const client = await pgPool.connect();
   try {
+    await checkPrerequisites(client);
     await client.query(`select pg_advisory_lock(hashtext('porchnote migrations'))`);
     const migrationsFolder = fileURLToPath(new URL('migrations', import.meta.url).href);
     await migrate(drizzle(client), { migrationsFolder });
