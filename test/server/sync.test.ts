@@ -154,6 +154,18 @@ test('a long sync is paged, with what Today needs first and one cursor throughou
   expect(idsOf((await helper.sync(before.cursor)).changes.notes)).toEqual([...notes, newer].sort());
 });
 
+test('rows that Today needs never share an overflow page with notes', async () => {
+  const { owner } = await createFamily(server);
+  // Each series stores 61 occurrences, so about 100 rows overflow the first page.
+  const series = { title: 'Walk', dueAt: server.clock.now(), recurrence: 'FREQ=DAILY' };
+  const [itemId] = await insertMany(owner, 'items', 82, series);
+  await owner.insert('notes', { itemId, body: 'Done' });
+
+  const second = await owner.syncPage('', (await owner.syncPage()).nextPage);
+
+  expect(Object.keys(second.changes)).toEqual(['occurrences']);
+});
+
 test('a reader who follows concurrent writers misses nothing', async () => {
   const { owner, copilot } = await createFamily(server);
   let { cursor } = await copilot.sync();

@@ -84,10 +84,11 @@ async function readChanges(
 ): Promise<{ changes: string[]; nextPage?: string }> {
   const changes: string[] = [];
   let count = 0;
-  let earlyCount = 0;
+  // A page that resumes inside an early table follows a full page of early rows.
+  let isEarlyPage = from.table !== 'households' && !TABLES[from.table].late;
   for (const table of tables) {
     const { late } = TABLES[table];
-    if (late && earlyCount > EARLY_ROWS && from.since === BEGINNING) {
+    if (late && isEarlyPage && from.since === BEGINNING) {
       return { changes, nextPage: tokenOf({ ...from, table, after: START }) };
     }
     const olderAfter = table === from.table ? from.after : START;
@@ -101,7 +102,7 @@ async function readChanges(
     if (!slice) continue;
     changes.push(`"${table}":${slice.json}`);
     count += slice.count;
-    if (!late) earlyCount = count;
+    if (!late && count > EARLY_ROWS) isEarlyPage = true;
     if (count === PAGE_ROWS)
       return { changes, nextPage: tokenOf({ ...from, table, after: slice.last }) };
   }

@@ -8,8 +8,9 @@ import type { Accounts, Backend, Credentials, LiveListener } from '../../ports/b
 import type { Clock, Stop } from '../../ports/device';
 import { Http } from './http';
 
-const PHOTO_TIMEOUT_MS = 120_000;
-const JPEG_BODY = { headers: { 'Content-Type': 'image/jpeg' }, timeout: PHOTO_TIMEOUT_MS };
+/** Timeouts cover the whole transfer, which takes minutes for 500 kB on a poor connection. */
+const LARGE_TRANSFER_TIMEOUT_MS = 120_000;
+const JPEG_BODY = { headers: { 'Content-Type': 'image/jpeg' }, timeout: LARGE_TRANSFER_TIMEOUT_MS };
 
 function accountsOver(http: Http): Accounts {
   const post = <T>(url: string, data: unknown): Promise<T> =>
@@ -84,7 +85,11 @@ function backendOver(http: Http, credentials: Credentials): Backend {
     revokeInvite: (id) => call('DELETE', `/invites/${id}`),
     acceptInvite: (token) => call('POST', '/invites/accept', { token }),
 
-    sync: (params) => call('GET', '/sync', undefined, { params }),
+    sync: (params) => {
+      const isBulk = !params.since || params.page;
+      const config = isBulk ? { params, timeout: LARGE_TRANSFER_TIMEOUT_MS } : { params };
+      return call('GET', '/sync', undefined, config);
+    },
     sendOps: async (householdId, ops) =>
       (await call<{ results: OpResult[] }>('POST', '/ops', { householdId, ops })).results,
     listen: (listener) => listen(http.serverUrl, credentials, listener),
@@ -97,7 +102,10 @@ function backendOver(http: Http, credentials: Credentials): Backend {
         onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
       }),
     downloadPhoto: (path) =>
-      call('GET', path, undefined, { responseType: 'arraybuffer', timeout: PHOTO_TIMEOUT_MS }),
+      call('GET', path, undefined, {
+        responseType: 'arraybuffer',
+        timeout: LARGE_TRANSFER_TIMEOUT_MS,
+      }),
   };
 }
 
