@@ -94,7 +94,10 @@ function pin(tx: Transaction, item: Item, note: Note, pinned: boolean): void {
   }
 }
 
-/** The part that now holds the note's day, unless its writer may not work on that part. */
+/**
+ * The part that now holds the note's day, unless its writer may not work on that part, or the note
+ * was written on a private or managers-only part and more people see the holder.
+ */
 function placeOf(
   tx: Transaction,
   named: Item,
@@ -104,8 +107,9 @@ function placeOf(
   const inSeries = stored && seriesKey(tx.need('items', stored.itemId)) === named.seriesId;
   const day = named.seriesId ? ((inSeries ? stored.day : ref.day) ?? null) : null;
   const holder = partHolding(tx, named, day);
+  const canMove = !holder.deletedAt && canWorkOn(tx.actor, holder) && maySpread(named, holder);
   return {
-    item: !holder.deletedAt && canWorkOn(tx.actor, holder) ? holder : named,
+    item: canMove ? holder : named,
     occurrenceId: day || !named.recurrence ? occurrenceId(named, day) : null,
     day,
   };

@@ -170,6 +170,21 @@ test.each(['split', 'cover'])(
   },
 );
 
+test('a late note on a managers-only series stays off a part that was since given to a helper', async () => {
+  const { owner, copilot, helper } = await createFamily(server);
+  const dueAt = server.clock.now();
+  const day = addDays(dueAt.slice(0, 10), 7);
+  const series = { title: 'Pick-up', dueAt, recurrence: 'FREQ=WEEKLY', visibility: 'managers' };
+  const itemId = await owner.insert('items', series);
+  const sharing = { visibility: 'assignees', assigneeIds: [helper.id] };
+  await owner.write('items', 'split', { id: itemId, newId: randomUUID(), day, ...sharing });
+
+  await copilot.insert('notes', { itemId, day, body: MARKER });
+
+  expect(JSON.stringify(await helper.sync())).not.toContain(MARKER);
+  expect(JSON.stringify(await owner.sync())).toContain(MARKER);
+});
+
 test('a helper gets no person, contact or address that isn’t on an event they can see', async () => {
   const { owner, helper } = await createFamily(server);
   const sitter = await watch(helper);
