@@ -1,5 +1,6 @@
 // Standing × visibility × action, through the real routes.
 import { randomUUID } from 'node:crypto';
+import { RULES } from '@porchnote/core/ops/apply';
 import { ITEM_TABLES, TABLE_NAMES } from '@porchnote/core/tables';
 import { addDays } from '@porchnote/core/time';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -47,6 +48,8 @@ const opsOnEvent = ({ itemId, noteId, entryId, tickId, stepId, photoId, occurren
   ['own', 'notes', 'withdrawPhoto', { id: noteId }],
   ['manage', 'notes', 'update', { id: noteId, pinned: true }],
   ['manage', 'notes', 'delete', { id: noteId }],
+  ['work', 'notes', 'restore', { id: noteId }],
+  ['manage', 'caregiverInfo', 'insert', { itemId, contactsNote: 'Gran' }],
   ['manage', 'caregiverInfo', 'update', { itemId, emergencyNote: 'Call Gran' }],
   ['manage', 'checklistEntries', 'insert', { id: randomUUID(), itemId, text: 'Teeth' }],
   ['manage', 'checklistEntries', 'update', { id: entryId, text: 'Pyjamas' }],
@@ -73,6 +76,19 @@ const opsOnEvent = ({ itemId, noteId, entryId, tickId, stepId, photoId, occurren
   ['own', 'items', 'update', { id: itemId, visibility: 'private' }],
 ];
 const inDays = (days: number) => addDays(server.clock.now().slice(0, 10), days);
+
+const CRUD_OPS = ['insert', 'update', 'delete'];
+const MANAGED_TABLES = [
+  ['items', { title: 'Bins', visibility: 'household' }],
+  ['folders', { name: 'Garden' }],
+  ['categories', { name: 'Pets' }],
+  ['carePeople', { name: 'Ada' }],
+  ['careContacts', { name: 'Gran', phone: '555 0142' }],
+];
+const SINGLETON_TABLES = [
+  ['households', { name: 'The Lees' }],
+  ['homes', { address: '1 Elm Row' }],
+];
 
 const READING = { reminders: 'own', mutes: 'own', textVersions: 'manage' };
 
@@ -115,15 +131,42 @@ describe.each(VISIBILITIES)('on an item for %s', (visibility) => {
   });
 });
 
+test('the permission tables cover every op', () => {
+  const allOps = Object.entries(RULES).flatMap(([table, rules]) =>
+    Object.keys(rules ?? {}).map((op) => `${table} ${op}`),
+  );
+  const coveredOps = [
+    ...opsOnEvent({}).map(([, table, op]) => `${table} ${op}`),
+    ...MANAGED_TABLES.flatMap(([table]) => CRUD_OPS.map((op) => `${table} ${op}`)),
+    ...SINGLETON_TABLES.map(([table]) => `${table} update`),
+    'notes see',
+  ];
+  expect(allOps.filter((op) => !coveredOps.includes(op))).toEqual([]);
+});
+
+test.each(VISIBILITIES)(
+  'only readers mark a note as seen on an item for %s',
+  async (visibility) => {
+    const { copilot } = village;
+    const itemId = await copilot.insert('items', {
+      title: 'Bins',
+      ...sharingFor(village, visibility),
+    });
+    const noteId = await copilot.insert('notes', { itemId, body: 'Green one' });
+
+    await asEach((person) => person.attempt('notes', 'see', { ids: [noteId] }));
+
+    const expectedReaders = STANDINGS.filter(
+      (standing, index) => standing !== 'copilot' && ON_ITEMS.see[visibility][index] === 200,
+    );
+    const note = (await copilot.sync()).changes.notes.find(({ id }) => id === noteId);
+    expect(note.seenBy).toEqual(expectedReaders.map((standing) => village[standing].id));
+  },
+);
+
 describe('in the household', () => {
-  test.each([
-    ['items', { title: 'Bins', visibility: 'household' }],
-    ['folders', { name: 'Garden' }],
-    ['categories', { name: 'Pets' }],
-    ['carePeople', { name: 'Ada' }],
-    ['careContacts', { name: 'Gran', phone: '555 0142' }],
-  ])('only managers insert, update and delete %s', async (table, fields) => {
-    for (const op of ['insert', 'update', 'delete']) {
+  test.each(MANAGED_TABLES)('only managers insert, update and delete %s', async (table, fields) => {
+    for (const op of CRUD_OPS) {
       const statuses = await asEach(async (person) => {
         const id = op === 'insert' ? randomUUID() : await village.owner.insert(table, fields);
         return person.attempt(table, op, { id, ...fields });
@@ -132,10 +175,7 @@ describe('in the household', () => {
     }
   });
 
-  test.each([
-    ['households', { name: 'The Lees' }],
-    ['homes', { address: '1 Elm Row' }],
-  ])('only managers update %s', async (table, fields) => {
+  test.each(SINGLETON_TABLES)('only managers update %s', async (table, fields) => {
     const payload = { id: village.householdId, ...fields };
     expect(await asEach((person) => person.attempt(table, 'update', payload))).toEqual(
       IN_HOUSEHOLD.managers,
