@@ -1,43 +1,43 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator, Image, ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 
 import { usePhotoUri } from '../../hooks/usePhotos';
 import { t } from '../../i18n';
+import type { Size } from '../../lib/photos/zoom';
 import { makeStyles, useTheme } from '../../theme';
 import { Text } from '../../ui';
 import type { Slide } from './slides';
+import { ZoomView, type ZoomProps } from './ZoomView';
 
-const MOST_ZOOM = 4;
-
-interface PhotoPageProps {
+interface PhotoPageProps extends ZoomProps {
   slide: Slide;
   label: string;
-  size: { width: number; height: number };
   current: boolean;
 }
 
 /** One page of the viewer. The thumbnail lies under the full photo, and stays if that never comes. */
-export function PhotoPage({ slide, label, size, current }: PhotoPageProps): ReactElement {
+export function PhotoPage(props: PhotoPageProps): ReactElement {
+  const { slide, label, size, current, ...zoomProps } = props;
   const styles = useStyles();
   const { colours } = useTheme();
   const thumb = usePhotoUri(slide.thumb);
   const full = usePhotoUri(slide.full);
+  const [imageSize, setImageSize] = useState<Size>();
   const layer = (uri: string, testID: string): ReactElement => (
     <Image
       aria-hidden
       testID={testID}
       source={{ uri }}
       resizeMode="contain"
+      // Android would otherwise decode a local file at the size of the view, and zoom into that.
+      resizeMethod="scale"
+      onLoad={({ nativeEvent }) => setImageSize(nativeEvent.source)}
       style={StyleSheet.absoluteFill}
     />
   );
   return (
     <View aria-hidden={!current} style={size}>
-      <ScrollView
-        maximumZoomScale={MOST_ZOOM}
-        showsVerticalScrollIndicator={false}
-        showsHorizontalScrollIndicator={false}
-      >
+      <ZoomView size={size} imageSize={imageSize ?? size} {...zoomProps}>
         <View accessible role="img" aria-label={label} style={[size, styles.picture]}>
           {!!thumb && thumb !== full && layer(thumb, 'viewer-thumb')}
           {!!full && layer(full, 'viewer-full')}
@@ -45,7 +45,7 @@ export function PhotoPage({ slide, label, size, current }: PhotoPageProps): Reac
             <ActivityIndicator aria-hidden size="large" color={colours.onPhoto} />
           )}
         </View>
-      </ScrollView>
+      </ZoomView>
       {full === null && (
         <Text tone="onPhoto" centred style={styles.message}>
           {thumb ? t.photos.smallOnly : t.photos.notHere}

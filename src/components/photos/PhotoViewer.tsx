@@ -4,6 +4,7 @@ import { Platform, ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../../i18n';
+import { NO_ZOOM } from '../../lib/photos/zoom';
 import { makeStyles } from '../../theme';
 import { Column, IconButton, Overlay, Row, Text } from '../../ui';
 import { PhotoPage } from './PhotoPage';
@@ -40,13 +41,16 @@ export function PhotoViewer({ slides, firstId, onClose }: PhotoViewerProps): Rea
   const drawnWidth = useRef(0);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [page, setPage] = useState(() => slides.findIndex(({ id }) => id === firstId));
+  const [zoom, setZoom] = useState(NO_ZOOM);
+  const [isPinching, setPinching] = useState(false);
   const within = (wanted: number): number => Math.max(0, Math.min(slides.length - 1, wanted));
   const index = within(page);
   const queued = slides[index]?.queued;
 
-  function turnTo(wanted: number): void {
-    setPage(wanted);
-    pager.current?.scrollTo({ x: wanted * drawnWidth.current, animated: false });
+  function turnTo(pageIndex: number): void {
+    setPage(pageIndex);
+    setZoom(NO_ZOOM);
+    pager.current?.scrollTo({ x: pageIndex * drawnWidth.current, animated: false });
   }
   // Past either end it starts over, so that no button is disabled while it has the focus.
   const step = (by: number): void => turnTo((index + by + slides.length) % slides.length);
@@ -99,6 +103,7 @@ export function PhotoViewer({ slides, firstId, onClose }: PhotoViewerProps): Rea
           ref={pager}
           horizontal
           pagingEnabled
+          scrollEnabled={zoom.scale === 1 && !isPinching}
           tabIndex={0}
           testID="viewer-pages"
           showsHorizontalScrollIndicator={false}
@@ -125,6 +130,9 @@ export function PhotoViewer({ slides, firstId, onClose }: PhotoViewerProps): Rea
                 label={t.photos.nth(each + 1, slides.length)}
                 size={size}
                 current={each === index}
+                zoom={each === index ? zoom : NO_ZOOM}
+                onZoom={setZoom}
+                onPinchingChange={setPinching}
               />
             ))}
         </ScrollView>
