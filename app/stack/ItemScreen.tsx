@@ -10,13 +10,14 @@ import { JobHead } from '../../src/components/detail/JobHead';
 import { RemovedItem } from '../../src/components/detail/RemovedItem';
 import { Composer } from '../../src/components/notes/Composer';
 import { NoteMenu } from '../../src/components/notes/NoteMenu';
+import { ReadOnlyNotice } from '../../src/components/notes/ReadOnlyNotice';
 import { Thread, type ThreadHandle } from '../../src/components/notes/Thread';
 import { SyncBanner } from '../../src/components/sync/SyncBanner';
 import { useMe } from '../../src/hooks';
 import { useJob } from '../../src/hooks/useJob';
 import { t } from '../../src/i18n';
 import type { Job } from '../../src/lib/views/job';
-import { Caption, Screen } from '../../src/ui';
+import { Screen } from '../../src/ui';
 import type { ScreenProps } from '../routes';
 
 /** A sheet that is closing, or a screen sliding in, would take the focus back. */
@@ -40,7 +41,7 @@ function JobPage({ job, route, navigation }: ScreenProps<'Item'> & { job: Job })
   const { day, noteId, write } = route.params;
   const writes = canWorkOn(useMe(), item);
   const thread = useRef<ThreadHandle>(null);
-  const [pastHead, setPastHead] = useState(false);
+  const [isTitleHidden, setTitleHidden] = useState(false);
   const input = useRef<TextInput>(null);
   const [menuFor, setMenuFor] = useState<string | null>(null);
 
@@ -56,7 +57,7 @@ function JobPage({ job, route, navigation }: ScreenProps<'Item'> & { job: Job })
 
   return (
     <Screen
-      title={pastHead ? item.title : t.items.kinds[item.kind]}
+      title={isTitleHidden ? item.title : t.items.kinds[item.kind]}
       testID="item"
       scroll={false}
       banner={<SyncBanner />}
@@ -69,16 +70,14 @@ function JobPage({ job, route, navigation }: ScreenProps<'Item'> & { job: Job })
             onSending={(id) => thread.current?.show(id, 'bottom')}
           />
         ) : (
-          <Caption icon="eye-outline" testID="note-read-only">
-            {t.notes.composer.readOnly}
-          </Caption>
+          <ReadOnlyNotice item={item} />
         )
       }
     >
       <Thread
         item={item}
         ref={thread}
-        onPastHead={setPastHead}
+        onTitleHidden={setTitleHidden}
         noteId={noteId}
         onMenu={setMenuFor}
         head={

@@ -21,6 +21,7 @@ export const notes = {
   tally: (all: number, unread: number): string =>
     unread > 0 ? `${count(all, 'note')}, ${unread.toLocaleString()} new` : count(all, 'note'),
   unread: (unread: number): string => count(unread, 'new note'),
+  unreadShort: (unread: number): string => `${unread.toLocaleString()} new`,
   photos: (photos: number): string => count(photos, 'photo'),
   on: (title: string): string => `on ${title}`,
   mentionedYouOn: (title: string): string => `mentioned you on ${title}`,
@@ -29,8 +30,8 @@ export const notes = {
   loading: 'Loading notes…',
   cannotOpen: 'This device has no app that opens that.',
   newLine: 'New',
-  latest: 'Latest note',
-  toTop: 'Back to the top',
+  latest: 'Latest',
+  toTop: 'To the top',
   edited: 'edited',
   pinned: 'Pinned',
   about: (day: string): string => `about ${day}`,
@@ -75,8 +76,8 @@ export const notes = {
     cancelEdit: 'Stop editing',
     emptyEdit: 'Write something, or delete the note from its menu.',
     editedNoteGone: 'That note was deleted. You can send this as a new one.',
-    readOnly:
-      'You can read this. To add notes or tick things off, ask the owner or a copilot to assign it to you.',
+    copyDraft: 'Copy the note you were writing',
+    readOnly: 'To add notes or tick this off, ask the owner or a copilot to assign it to you.',
   },
 
   activity: {

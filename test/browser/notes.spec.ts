@@ -118,6 +118,7 @@ test('N8: a note that arrives late is unread, though later ones were read', asyn
 
   await writtenAt('18:00', 'Goggles are in the car');
   await expect(byId(page, 'note-count')).toHaveAccessibleName('2 notes, 1 new');
+  await expect(byId(page, 'note-count')).toContainText('1 new');
   await byId(page, 'unread-thread').click();
   await expect(note(page, 'Goggles')).toHaveAttribute('aria-current', 'true');
 });
@@ -193,4 +194,34 @@ test('a long thread opens at the top, and only what was on screen counts as read
 
   await page.goto(`/item/${itemId}?noteId=${ids[280]}`);
   await expect(note(page, 'Note 280.')).toBeInViewport();
+});
+
+test('the last visible note stays in the viewport when the keyboard opens', async ({
+  family: { owner },
+  open,
+}) => {
+  const description = 'Line\n'.repeat(10);
+  const itemId = await owner.insert('items', { title: 'Pharmacy', description });
+  await owner.insert('notes', { itemId, body: 'They only had half' });
+  const page = await open(owner, `/item/${itemId}`, { viewport: { width: 390, height: 844 } });
+  await expect(byId(page, 'note')).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize({ width: 390, height: 480 });
+  await expect(byId(page, 'item-title')).not.toBeInViewport();
+  await expect(byId(page, 'note')).toBeInViewport({ ratio: 1 });
+});
+
+test('a helper who is unassigned while typing can copy the draft', async ({
+  family: { owner, helper },
+  open,
+}) => {
+  const fields = { title: 'Pharmacy', visibility: 'household', assigneeIds: [helper.id] };
+  const id = await owner.insert('items', fields);
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const page = await open(helper, `/item/${id}`, { permissions });
+  await byId(page, 'note-input').fill('They only had half');
+
+  await owner.write('items', 'update', { id, assigneeIds: [] });
+  await byId(page, 'note-copy-draft').click();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('They only had half');
 });

@@ -20,6 +20,8 @@ import { ReadingPlace, type Placing } from './readingPlace';
 export interface Aim {
   id: string;
   placing: Placing;
+  /** How long layout changes repeat the scroll. Defaults to `LANDING_MS`. */
+  holdMs?: number;
 }
 
 interface SlidingListProps<R> {
@@ -27,7 +29,10 @@ interface SlidingListProps<R> {
   renderRow: (row: R, index: number) => ReactNode;
   /** Each new one is scrolled to, as soon as its row is there. */
   aim: Aim | null;
-  onViewport: (viewport: Viewport) => void;
+  /** `scrollOffset` is measured from the first rendered row. */
+  onViewport: (viewport: Viewport, scrollOffset: number) => void;
+  /** Called before `onViewport` reports the reduced height. */
+  onKeyboardOpen: () => void;
   testID: string;
 }
 
@@ -36,14 +41,17 @@ type Drawn = Stretch & { aim: Aim | null; jumps: number };
 
 /** A phone mounts rows a moment after they are laid out, so a jump is held for this long. */
 const LANDING_MS = 120;
+/** A browser emits no keyboard event, so the keyboard is detected as a loss of height. */
+const MIN_KEYBOARD_HEIGHT = 150;
 const KEEP_PLACE = { minIndexForVisible: 0 };
 
 export function SlidingList<R extends { id: string }>(props: SlidingListProps<R>): ReactElement {
-  const { rows, renderRow, aim, onViewport, testID } = props;
+  const { rows, renderRow, aim, onViewport, onKeyboardOpen, testID } = props;
   const [place] = useState(() => new ReadingPlace());
   const { holdFrame, holdScroller } = place;
   const [drawn, setDrawn] = useState<Drawn>({ ...stretchAt(0, 0), aim: null, jumps: 0 });
   const landedAt = useRef<Aim>(null);
+  const previousHeight = useRef(0);
   const { from, to, jumps } = drawn;
   const shown = rows.slice(from, to);
 
@@ -55,7 +63,7 @@ export function SlidingList<R extends { id: string }>(props: SlidingListProps<R>
   function report(): Viewport {
     const { first, last } = place.look(shown.map(({ id }) => id));
     const viewport = { first: from + first, last: from + last };
-    onViewport(viewport);
+    onViewport(viewport, place.scrollOffset);
     return viewport;
   }
 
@@ -80,7 +88,7 @@ export function SlidingList<R extends { id: string }>(props: SlidingListProps<R>
   useLayoutEffect(settle);
   useLayoutEffect(() => {
     if (!drawn.aim) return;
-    const timer = setTimeout(() => finishLanding(), LANDING_MS);
+    const timer = setTimeout(() => finishLanding(), drawn.aim.holdMs ?? LANDING_MS);
     return () => clearTimeout(timer);
   }, [drawn.aim]);
 
@@ -89,7 +97,9 @@ export function SlidingList<R extends { id: string }>(props: SlidingListProps<R>
       ref={holdFrame}
       style={styles.frame}
       onLayout={({ nativeEvent }) => {
-        place.resized(nativeEvent.layout.height);
+        const { height } = nativeEvent.layout;
+        if (height > 0 && previousHeight.current - height > MIN_KEYBOARD_HEIGHT) onKeyboardOpen();
+        previousHeight.current = height;
         settle();
       }}
     >

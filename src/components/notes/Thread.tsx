@@ -1,6 +1,7 @@
 // An item's page as one list: its head, every note and quiet line, and its foot.
 import type { Item } from '@porchnote/core/model';
 import { useImperativeHandle, useMemo, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
@@ -28,14 +29,17 @@ interface ThreadProps {
   /** A note to open at, highlighted. */
   noteId: string | undefined;
   onMenu: (noteId: string) => void;
-  onPastHead: (past: boolean) => void;
+  onTitleHidden: (isHidden: boolean) => void;
 }
 
 const HEAD = { id: 'head' };
 const FOOT = { id: 'foot' };
+/** The scroll offset at which the first line of the item's title has left the screen. */
+const TITLE_HIDDEN_OFFSET = 56;
+const KEYBOARD_ANIMATION_MS = 400;
 
 export function Thread(props: ThreadProps): ReactElement {
-  const { item, head, foot, ref, noteId, onMenu, onPastHead } = props;
+  const { item, head, foot, ref, noteId, onMenu, onTitleHidden } = props;
   const here = useHere();
   const { notes, entries, news, loaded } = useThread(item);
   const rows = useMemo(() => [HEAD, ...entries, FOOT], [entries]);
@@ -55,10 +59,15 @@ export function Thread(props: ThreadProps): ReactElement {
     if (linkedId) show(linkedId, 'top');
   }
 
-  function follow(next: Viewport): void {
-    if (shallow(next, viewport.getState())) return;
-    viewport.setState(next);
-    onPastHead(next.first > 0);
+  function handleViewport(next: Viewport, scrollOffset: number): void {
+    onTitleHidden(next.first > 0 || scrollOffset > TITLE_HIDDEN_OFFSET);
+    if (!shallow(next, viewport.getState())) viewport.setState(next);
+  }
+
+  /** Keeps the note that the user is replying to above the keyboard. */
+  function revealLastVisibleEntry(): void {
+    const entry = entries[Math.min(viewport.getState().last, entries.length) - 1];
+    if (entry) setAim({ id: entry.id, placing: 'bottom', holdMs: KEYBOARD_ANIMATION_MS });
   }
 
   function renderRow(row: Entry | typeof HEAD, index: number): ReactElement {
@@ -89,21 +98,27 @@ export function Thread(props: ThreadProps): ReactElement {
   }
 
   return (
-    <>
+    <View style={styles.container}>
       <ThreadJumps
         entries={entries}
         latest={latest}
         viewport={viewport}
-        onShow={show}
+        onJump={(id) => show(id, 'top')}
         onTop={() => show(HEAD.id, 'top')}
       />
       <SlidingList
         rows={rows}
         renderRow={renderRow}
         aim={aim}
-        onViewport={follow}
+        onViewport={handleViewport}
+        onKeyboardOpen={revealLastVisibleEntry}
         testID="thread"
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The jump bar is drawn under the list, but precedes its rows in the focus order.
+  container: { flex: 1, flexDirection: 'column-reverse' },
+});

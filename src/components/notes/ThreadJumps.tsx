@@ -1,5 +1,6 @@
-// Follows the scrolling, so that the list itself needn't be redrawn: marks what is on screen as
-// read, and floats one-tap ways to what isn't.
+// Subscribes to the viewport, so that scrolling does not re-render the list. Marks visible notes
+// as read, and renders a bar that scrolls to those off screen. The bar is docked: an overlay
+// would hide text and call buttons.
 import type { Note } from '@porchnote/core/model';
 import { useMemo, type ReactElement } from 'react';
 import { useStore, type StoreApi } from 'zustand';
@@ -7,104 +8,107 @@ import { useStore, type StoreApi } from 'zustand';
 import { useMe } from '../../hooks';
 import { useReadMarks } from '../../hooks/useReadMarks';
 import { t } from '../../i18n';
-import { isUnread } from '../../lib/views/notes';
 import type { Viewport } from '../../lib/views/stretch';
-import { isNote, type Entry } from '../../lib/views/thread';
+import type { Entry } from '../../lib/views/thread';
+import { findUnreadRows, getJumpTargets } from '../../lib/views/threadJumps';
 import { makeStyles } from '../../theme';
-import { Button, IconButton, Row } from '../../ui';
-import type { Placing } from './readingPlace';
+import { Icon, Row, Text, Touchable, type IconName } from '../../ui';
+import { MAX_FONT_SCALE } from './fontScale';
 
 interface ThreadJumpsProps {
   entries: readonly Entry[];
   latest: Note | undefined;
-  /** Counts the page's head as row 0, so entries start at row 1. */
   viewport: StoreApi<Viewport>;
-  onShow: (id: string, placing: Placing) => void;
+  onJump: (entryId: string) => void;
   onTop: () => void;
 }
 
-/** Fewer rows than this are quicker to scroll than to find a button for. */
-const FAR = 8;
-
 export function ThreadJumps(props: ThreadJumpsProps): ReactElement | null {
-  const { entries, latest, viewport, onShow, onTop } = props;
+  const { entries, latest, onJump, onTop } = props;
   const styles = useStyles();
   const me = useMe();
-  const { first, last } = useStore(viewport);
-  const unread = useMemo(() => {
-    const found: { id: string; row: number }[] = [];
-    entries.forEach((entry, index) => {
-      if (isNote(entry) && isUnread(entry, me)) found.push({ id: entry.id, row: index + 1 });
-    });
-    return found;
-  }, [entries, me]);
-  const shows = ({ row }: { row: number }): boolean => first <= row && row <= last;
-  useReadMarks(unread.filter(shows).map(({ id }) => id));
-  if (last < 0) return null;
+  const viewport = useStore(props.viewport);
+  const unreadRows = useMemo(() => findUnreadRows(entries, me), [entries, me]);
+  useReadMarks(
+    unreadRows
+      .filter(({ rowIndex }) => viewport.first <= rowIndex && rowIndex <= viewport.last)
+      .map(({ id }) => id),
+  );
+  const { hasTop, unread, latestId } = getJumpTargets(entries, latest, unreadRows, viewport);
+  if (viewport.last < 0 || !(hasTop || unread || latestId)) return null;
 
-  const news = (notes: typeof unread, way: 'up' | 'down'): ReactElement | undefined => {
-    const [next] = notes;
-    return (
-      next && (
-        <Button
-          variant="tonal"
-          tone="note"
-          icon={`arrow-${way}`}
-          label={t.notes.unread(notes.length)}
-          testID={way === 'up' ? 'jump-missed' : 'jump-new'}
-          style={[styles.floating, styles.news]}
-          onPress={() => onShow(next.id, 'top')}
-        />
-      )
-    );
-  };
-  const above = unread.filter(({ row }) => row < first);
-  const below = unread.filter(({ row }) => row > last);
-  const latestRow = latest ? entries.lastIndexOf(latest) + 1 : 0;
-  const offersLatest = below[0] ? latestRow - below[0].row > FAR : latestRow > last;
+  const variant = unread ? 'iconOnly' : 'plain';
   return (
-    <>
-      <Row wrap justify="center" style={[styles.bar, styles.top]}>
-        {news(above, 'up')}
-        {first > FAR && (
-          <IconButton
-            variant="tinted"
-            icon="chevron-double-up"
-            label={t.notes.toTop}
-            testID="jump-top"
-            style={styles.floating}
-            onPress={onTop}
-          />
-        )}
-      </Row>
-      <Row wrap justify="center" style={[styles.bar, styles.bottom]}>
-        {news(below, 'down')}
-        {latest && offersLatest && (
-          <IconButton
-            variant="tinted"
-            icon="chevron-double-down"
-            label={t.notes.latest}
-            testID="jump-latest"
-            style={styles.floating}
-            onPress={() => onShow(latest.id, 'top')}
-          />
-        )}
-      </Row>
-    </>
+    <Row gap="none" testID="thread-jumps" style={[styles.bar, unread && styles.unreadBar]}>
+      {hasTop && (
+        <JumpButton
+          variant={variant}
+          icon="chevron-double-up"
+          label={t.notes.toTop}
+          testID="jump-top"
+          onPress={onTop}
+        />
+      )}
+      {unread && (
+        <JumpButton
+          variant="unread"
+          icon={`arrow-${unread.direction}`}
+          label={t.notes.unread(unread.count)}
+          testID={unread.direction === 'up' ? 'jump-missed' : 'jump-new'}
+          onPress={() => onJump(unread.firstId)}
+        />
+      )}
+      {!!latestId && (
+        <JumpButton
+          variant={variant}
+          icon="chevron-double-down"
+          label={t.notes.latest}
+          testID="jump-latest"
+          onPress={() => onJump(latestId)}
+        />
+      )}
+    </Row>
   );
 }
 
-const useStyles = makeStyles(({ colours, radius, shadow, size, space }) => ({
-  // Centred, clear of the check boxes, call buttons and menus along the edges.
+interface JumpButtonProps {
+  variant: 'plain' | 'unread' | 'iconOnly';
+  icon: IconName;
+  label: string;
+  testID: string;
+  onPress: () => void;
+}
+
+function JumpButton({ variant, icon, ...button }: JumpButtonProps): ReactElement {
+  const styles = useStyles();
+  const tone = variant === 'plain' ? 'primary' : 'note';
+  const hasText = variant !== 'iconOnly';
+  return (
+    <Touchable role="button" {...button} style={[styles.button, hasText && styles.wideButton]}>
+      <Icon name={icon} size={20} tone={tone} />
+      {hasText && (
+        <Text variant="row" tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {button.label}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colours, radius, space }) => ({
   bar: {
-    position: 'absolute',
-    zIndex: 1,
-    left: space.lg,
-    right: space.lg,
-    pointerEvents: 'box-none',
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    backgroundColor: colours.primaryTint,
   },
-  top: { top: space.sm },
-  bottom: { bottom: space.sm },
-  floating: { minHeight: size.target, borderRadius: radius.pill, boxShadow: shadow.floating },
-  news: { backgroundColor: colours.noteBadge },
+  unreadBar: { backgroundColor: colours.noteBadge },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+  },
+  wideButton: { flex: 1 },
 }));

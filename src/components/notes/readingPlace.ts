@@ -11,14 +11,12 @@ type Box = Pick<HTMLElement, 'offsetTop' | 'offsetHeight'>;
 
 const ROOM = 56;
 const SHOWN_SHARE = 0.6;
-const LEAST_KEYBOARD_HEIGHT = 150;
 
 export class ReadingPlace {
   private scroller: ScrollView | null = null;
   private frame: Box | null = null;
   private readonly rows = new Map<string, Box>();
   private offset = 0;
-  private lastHeight = 0;
   /** The first row on screen, and where in the column it was. */
   private anchor: { id: string; top: number } | undefined;
 
@@ -41,6 +39,10 @@ export class ReadingPlace {
   /** None while a browser hides this screen under another. */
   get height(): number {
     return this.frame?.offsetHeight ?? 0;
+  }
+
+  get scrollOffset(): number {
+    return this.offset;
   }
 
   scrolled(offset: number): void {
@@ -82,15 +84,6 @@ export class ReadingPlace {
     // A phone's scroll view does it natively, and reports the new offset only later.
     if (Platform.OS === 'web') this.scrollTo(this.offset + shift);
     else this.offset += shift;
-  }
-
-  /** What was at the foot of the screen stays in sight when the keyboard opens. */
-  resized(height: number): void {
-    const lost = this.lastHeight - height;
-    this.lastHeight = height;
-    if (height > 0 && lost > LEAST_KEYBOARD_HEIGHT && this.offset > 0) {
-      this.scrollTo(this.offset + lost);
-    }
   }
 
   private scrollTo(offset: number): void {
