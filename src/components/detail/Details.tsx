@@ -2,7 +2,7 @@
 import type { Item } from '@porchnote/core/model';
 import { ascending } from '@porchnote/core/time';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useMember, useRow, useRows, useRowsShallow } from '../../hooks';
 import { useHere } from '../../hooks/useHere';
@@ -86,14 +86,14 @@ function History({ item }: { item: Item }): ReactElement | null {
         {words.history}
       </Text>
       {completions.slice(0, shown).map((occurrence) => (
-        <Row key={occurrence.id} wrap style={styles.completion}>
+        <View key={occurrence.id} style={styles.completion}>
           {occurrence.day !== null && (
             <Text variant="meta" tone="text">
               {describeDay(occurrence.day, today)}
             </Text>
           )}
           <DoneBy occurrence={occurrence} />
-        </Row>
+        </View>
       ))}
       {completions.length > shown && (
         <Button
@@ -111,6 +111,6 @@ function History({ item }: { item: Item }): ReactElement | null {
 const styles = StyleSheet.create({
   details: { paddingTop: space.xl, paddingBottom: space.xxl, paddingHorizontal: space.xs },
   history: { paddingTop: space.sm },
-  completion: { gap: 0, columnGap: space.sm, maxWidth: '100%' },
+  completion: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, maxWidth: '100%' },
   more: { marginLeft: -space.md },
 });

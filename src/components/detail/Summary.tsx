@@ -2,19 +2,21 @@
 import type { Occurrence } from '@porchnote/core/model';
 import { finishOf, repeatOf, timingOf } from '@porchnote/core/schedule';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useMember, useNow } from '../../hooks';
 import { useCompletion } from '../../hooks/useCompletion';
 import { useHere } from '../../hooks/useHere';
 import { usePeople } from '../../hooks/useThread';
 import { t } from '../../i18n';
-import { describeMoment, describeRepeat, describeTiming } from '../../lib/format/dates';
+import { describeCompletionTime } from '../../lib/format/activity';
+import { describeRepeat, describeTiming } from '../../lib/format/dates';
 import { nameOf, namesOf } from '../../lib/format/people';
 import type { Job } from '../../lib/views/job';
 import { space } from '../../theme';
 import { Caption, Card, Chip, Column, RoundCheck, Row, Text } from '../../ui';
 import { MemberAvatar } from '../members/MemberAvatar';
+import { MAX_FONT_SCALE } from '../notes/fontScale';
 import { PendingIcon } from '../sync/PendingIcon';
 import { DateSteps } from './DateSteps';
 
@@ -38,9 +40,16 @@ export function Summary({ job }: { job: Job }): ReactElement {
           label={t.items.complete(item.title)}
           testID="item-check"
         />
-        <Row fill wrap style={styles.flow}>
+        <View style={[styles.flow, styles.content]}>
           <Column style={styles.words}>
-            <Text variant="header" heading={2} selectable testID="item-title" style={styles.title}>
+            <Text
+              variant="header"
+              heading={2}
+              selectable
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              testID="item-title"
+              style={styles.title}
+            >
               {item.title}
             </Text>
             <Row gap="xs">
@@ -64,8 +73,7 @@ export function Summary({ job }: { job: Job }): ReactElement {
             {done && <DoneBy occurrence={occurrence} testID="item-status" />}
           </Column>
           {assignees.length > 0 && (
-            <Row
-              wrap
+            <View
               role="group"
               aria-label={t.items.assignedTo(namesOf(assignees))}
               style={[styles.flow, styles.people]}
@@ -78,9 +86,9 @@ export function Summary({ job }: { job: Job }): ReactElement {
                   testID="item-assignee"
                 />
               ))}
-            </Row>
+            </View>
           )}
-        </Row>
+        </View>
       </Row>
       {occurrence.day !== null && <DateSteps job={job} />}
     </Card>
@@ -88,19 +96,20 @@ export function Summary({ job }: { job: Job }): ReactElement {
 }
 
 export function DoneBy(props: { occurrence: Occurrence; testID?: string }): ReactElement {
-  const { completedBy, completedAt } = props.occurrence;
+  const { occurrence } = props;
   const here = useHere();
-  const name = nameOf(useMember(completedBy));
+  const name = nameOf(useMember(occurrence.completedBy));
   return (
     <Caption icon="check" tone="done" testID={props.testID}>
-      {t.items.doneBy(name, completedAt ? describeMoment(completedAt, here) : '')}
+      {t.items.doneBy(name, describeCompletionTime(occurrence, here))}
     </Caption>
   );
 }
 
 const styles = StyleSheet.create({
   main: { paddingLeft: 7, paddingRight: space.lg, paddingVertical: space.md },
-  flow: { gap: 0, columnGap: space.sm },
+  flow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  content: { flex: 1 },
   words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   people: { flexShrink: 1 },
   title: { fontSize: 20, lineHeight: 26 },

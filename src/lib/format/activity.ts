@@ -1,9 +1,9 @@
 // A change to an item as one sentence: "Dan moved the start from 7:00 PM to 6:30 PM".
-import type { Activity, Membership, Timing } from '@porchnote/core/model';
+import type { Activity, Membership, Occurrence, Timing } from '@porchnote/core/model';
 import { dayOf } from '@porchnote/core/time';
 
 import { t } from '../../i18n';
-import { describeTiming, formatDay, formatTime, type Here } from './dates';
+import { describeMoment, describeTiming, formatDay, formatTime, type Here } from './dates';
 import { namesOf } from './people';
 
 const words = t.notes.activity;
@@ -26,7 +26,7 @@ function describeMove(from: Timing, to: Timing, here: Here): string {
 }
 
 export function describeActivity(
-  { actorId, kind, day, moved, reassigned, described }: Activity,
+  { actorId, kind, day, moved, reassigned, described, createdAt }: Activity,
   members: readonly Membership[],
   here: Here,
 ): string {
@@ -42,5 +42,16 @@ export function describeActivity(
   }
   if (described) deeds.push(words.described);
   const line = words.line(names([actorId]), t.schedule.list(deeds));
-  return day ? words.onDay(line, formatDay(day, 'dateWithWeekday')) : line;
+  // The day break already shows the day of `createdAt`. An edit always names its `day`, which
+  // distinguishes it from an edit of the series.
+  if (!day || (kind !== 'edited' && day === dayOf(createdAt, here.zone))) return line;
+  return words.onDay(line, formatDay(day, 'dateWithWeekday'));
+}
+
+/** Omits the date when `completedAt` falls on `day`, which is rendered next to it. */
+export function describeCompletionTime({ day, completedAt }: Occurrence, here: Here): string {
+  if (!completedAt) return '';
+  return day === dayOf(completedAt, here.zone)
+    ? formatTime(completedAt, here.zone)
+    : describeMoment(completedAt, here);
 }
