@@ -13,13 +13,20 @@ import { Badge, Caption, Column, Row, Text } from '../../ui';
 import { Photos } from '../photos/Photos';
 import { LinkedText } from './LinkedText';
 
-export function NoteContent({ note }: { note: Note }): ReactElement {
+interface NoteContentProps {
+  note: Note;
+  selectable?: boolean;
+}
+
+export function NoteContent({ note, selectable = true }: NoteContentProps): ReactElement {
   const { id, itemId, body, logKind, photoCount } = note;
   const mentions = findMentions(body, usePeople(note.mentionIds));
   return (
     <Column gap="xs">
       {logKind && <LogTag note={note} kind={logKind} />}
-      {body !== '' && <LinkedText text={body} marks={mentions} testID="note-body" />}
+      {body !== '' && (
+        <LinkedText text={body} marks={mentions} selectable={selectable} testID="note-body" />
+      )}
       <Photos itemId={itemId} noteId={id} expected={photoCount} />
     </Column>
   );

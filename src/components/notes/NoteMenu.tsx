@@ -141,8 +141,9 @@ function OpenMenu(props: MenuProps & { note: Note; item: Item }): ReactElement {
 }
 
 function Readers({ note }: { note: Note }): ReactElement {
-  const known = [...note.seenBy, note.authorId, useMe().userId];
-  const seen = usePeople(note.seenBy);
+  const me = useMe();
+  const known = [...note.seenBy, note.authorId, me.userId];
+  const seen = usePeople(note.seenBy.filter((userId) => userId !== me.userId));
   const unseen = useReaders([note.itemId]).filter(({ userId }) => !known.includes(userId));
   return (
     <>

@@ -1,6 +1,7 @@
 import { canWorkOn } from '@porchnote/core/access';
 import type { Note } from '@porchnote/core/model';
 import type { ReactElement } from 'react';
+import { Keyboard, Platform, Pressable, View } from 'react-native';
 
 import { useMe, useMember, usePending, useRow } from '../../hooks';
 import { usePeople } from '../../hooks/useThread';
@@ -24,7 +25,26 @@ export interface NoteRowProps {
   onMenu: (noteId: string) => void;
 }
 
+/** A long press opens the menu on a phone. In a browser it selects text. */
+const HAS_LONG_PRESS_MENU = Platform.OS !== 'web';
+
 export function NoteRow(props: NoteRowProps): ReactElement {
+  if (!HAS_LONG_PRESS_MENU) return <NoteLayout {...props} />;
+  return (
+    <Pressable
+      // Keeps the links and buttons inside reachable for screen readers.
+      accessible={false}
+      focusable={false}
+      android_disableSound
+      onPress={Keyboard.dismiss}
+      onLongPress={() => props.onMenu(props.note.id)}
+    >
+      <NoteLayout {...props} />
+    </Pressable>
+  );
+}
+
+function NoteLayout(props: NoteRowProps): ReactElement {
   const { note, zone, latest, highlighted, straggler, onMenu } = props;
   const styles = useStyles();
   const me = useMe();
@@ -50,7 +70,7 @@ export function NoteRow(props: NoteRowProps): ReactElement {
       <MemberAvatar userId={note.authorId} />
       <Column fill style={styles.lines}>
         <Row align="flex-start">
-          <Row fill wrap style={styles.byline}>
+          <View style={styles.byline}>
             <Text variant="row">{author}</Text>
             {pending && (
               <Caption icon="clock-outline" testID="note-pending">
@@ -64,10 +84,10 @@ export function NoteRow(props: NoteRowProps): ReactElement {
               </Caption>
             )}
             {straggler && <Badge text={t.notes.newLine} />}
-          </Row>
+          </View>
           <NoteMenuButton author={author} onPress={() => onMenu(note.id)} />
         </Row>
-        <NoteContent note={note} />
+        <NoteContent note={note} selectable={!HAS_LONG_PRESS_MENU} />
         <Reactions noteId={note.id} allowed={!!item && canWorkOn(me, item)} />
         {latest && <SeenBy userIds={note.seenBy.filter((userId) => userId !== me.userId)} />}
       </Column>
@@ -96,7 +116,7 @@ const useStyles = makeStyles(({ colours, radius, space }) => ({
     borderColor: colours.card,
   },
   lines: { gap: 2 },
-  byline: { gap: 0, columnGap: 6 },
+  byline: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   highlighted: { backgroundColor: colours.noteCard, borderColor: colours.noteBadge },
   incident: { backgroundColor: colours.alertCard, borderColor: colours.alertBorder },
 }));
