@@ -18,3 +18,11 @@ export const PHARMACY_BAG = `
   <rect x="540" y="330" width="120" height="180" rx="16" fill="#E0922F"/>
   <rect x="530" y="295" width="140" height="48" rx="10" fill="#FFFFFF"/>
   <rect x="540" y="385" width="120" height="75" fill="#FFF8EA"/>`;
+
+export const LEMON_CAKE = `
+  <rect width="800" height="600" fill="#F6E3E7"/><rect y="460" width="800" height="140" fill="#C9A37B"/>
+  <ellipse cx="400" cy="480" rx="270" ry="36" fill="#FFFFFF"/>
+  <rect x="190" y="270" width="420" height="205" rx="26" fill="#F4CF5D"/>
+  <path d="M190 385h420v22H190z" fill="#FFF8EA"/><rect x="182" y="255" width="436" height="66" rx="30" fill="#FFF8EA"/>
+  <path d="M292 170h16v90h-16zM392 170h16v90h-16zM492 170h16v90h-16z" fill="#2BA896"/>
+  <g fill="#E0922F"><circle cx="300" cy="148" r="15"/><circle cx="400" cy="148" r="15"/><circle cx="500" cy="148" r="15"/></g>`;

@@ -2,7 +2,7 @@
 import { defaultCategoryId } from '@porchnote/core/ops/household';
 import { add, addChecklist, addPhoto, complete, pin, seen } from './actions';
 import { at, day, minutesAgo, type Family } from './family';
-import { PHARMACY_BAG } from './pictures';
+import { LEMON_CAKE, PHARMACY_BAG } from './pictures';
 
 async function seedErrands({ householdId, maya, dan, rosa }: Family): Promise<void> {
   await add(maya, 'items', {
@@ -26,9 +26,13 @@ async function seedErrands({ householdId, maya, dan, rosa }: Family): Promise<vo
     description: 'Grandpa Joe’s refill at Elm Street Pharmacy, (202) 555-0119. They close at 6.',
     categoryId: defaultCategoryId(householdId, 'elders'),
     dueAt: at(0, '14:00'),
-    assigneeIds: [rosa.id],
+    assigneeIds: [dan.id],
     reminderOffsets: [30],
   });
+  await dan.does(
+    { table: 'items', op: 'update', payload: { id: itemId, assigneeIds: [rosa.id] } },
+    at(-1, '18:10'),
+  );
   const body = '@Maya they only had half. The rest comes on Monday.';
   const note = { itemId, body, mentionIds: [maya.id], photoCount: 1 };
   await add(rosa, 'notes', { itemId, body: 'On my way there now.' }, minutesAgo(70));
@@ -79,6 +83,7 @@ async function seedRepeats({ householdId, maya, dan }: Family): Promise<void> {
     reminderOffsets: [10],
   });
   await addChecklist(dan, bins, ['Kitchen and bathroom', 'Recycling']);
+  await maya.does({ table: 'mutes', op: 'insert', payload: { itemId: bins } });
 }
 
 async function seedParty({ householdId, maya, dan, rosa }: Family): Promise<void> {
@@ -98,17 +103,17 @@ async function seedParty({ householdId, maya, dan, rosa }: Family): Promise<void
     at(-4, '21:00'),
   );
   await addChecklist(maya, itemId, ['Book the hall', 'Send invitations', 'Cake', 'Party bags'], 2);
+  await addPhoto(maya, itemId, LEMON_CAKE);
   const noNuts = await add(
     maya,
     'notes',
     { itemId, body: 'No nuts in anything, please.' },
     at(-3, '08:15'),
   );
-  const cake = await add(
-    rosa,
-    'notes',
-    { itemId, body: 'I’ll bake the lemon cake.' },
-    at(-2, '17:05'),
+  const cake = await add(rosa, 'notes', { itemId, body: 'I’ll bake the cake.' }, at(-2, '17:05'));
+  await rosa.does(
+    { table: 'notes', op: 'update', payload: { id: cake, body: 'I’ll bake the lemon cake.' } },
+    at(-2, '17:10'),
   );
   await pin(maya, noNuts);
   await seen([maya, dan, rosa], noNuts, cake);
