@@ -10,11 +10,11 @@ import { useRef, useState } from 'react';
 import { t } from '../i18n';
 import { errorMessage } from '../lib/errors';
 import { namesOf } from '../lib/format/people';
-import { findMentions } from '../lib/text/mentions';
-import { placeOf, type Job } from '../lib/views/job';
+import { resolveMentions } from '../lib/text/mentions';
+import { linkTo, placeOf, type Job } from '../lib/views/job';
 import { confirmDiscard } from '../ui';
 import { draftKeys, useNoteEditing } from './useNoteEditing';
-import { useDraftPhotos, useQueuePhotos, type PickedPhoto } from './usePhotos';
+import { useDraftPhotos, usePickPhotos, useQueuePhotos, type PickedPhoto } from './usePhotos';
 import { useMe, useMembers, useRow, useRows } from './useRows';
 import { useDraft } from './useSaved';
 import { useSend } from './useSend';
@@ -26,6 +26,7 @@ export interface Composition {
   setText: (text: string) => void;
   photos: readonly PickedPhoto[];
   setPhotos: ReturnType<typeof useDraftPhotos>[1];
+  addPhotos: () => Promise<void>;
   /** How many more characters fit. Negative when there are too many. */
   left: number;
   /** The others who will see it. */
@@ -44,6 +45,7 @@ export function useComposer(job: Job, onSending: (noteId: string) => void): Comp
   const me = useMe();
   const send = useSend();
   const newId = useNewId();
+  const pickPhotos = usePickPhotos();
   const queuePhotos = useQueuePhotos();
   const { drafts } = useSession();
   const sending = useRef(false);
@@ -67,9 +69,10 @@ export function useComposer(job: Job, onSending: (noteId: string) => void): Comp
   const readers = useReaders(edited ? [edited, ...copies].map((each) => each.itemId) : [itemId]);
   const body = text.trim();
   const left = LIMITS.note - countCodePoints(body);
-  const named = [...new Set(findMentions(body, useMembers()).map(({ person }) => person))];
-  const mentionIds = named.filter((each) => readers.includes(each)).map(({ userId }) => userId);
-  const shutOut = named.filter((each) => !readers.includes(each));
+  const audience = readers.filter(({ userId }) => userId !== me.userId);
+  const otherMembers = useMembers().filter(({ userId }) => userId !== me.userId);
+  const { recipients, excluded } = resolveMentions(body, otherMembers, audience);
+  const mentionIds = recipients.map(({ userId }) => userId);
 
   async function add(): Promise<void> {
     if (!body && photos.length === 0) return;
@@ -99,7 +102,7 @@ export function useComposer(job: Job, onSending: (noteId: string) => void): Comp
     if (left < 0) return words.tooLong(t.common.overLimit(-left));
     if (failure) return failure;
     if (edit.noteId && !edited) return words.editedNoteGone;
-    return shutOut.length > 0 ? words.cannotSee(namesOf(shutOut)) : undefined;
+    return excluded.length > 0 ? words.cannotSee(namesOf(excluded)) : undefined;
   }
 
   return {
@@ -110,8 +113,13 @@ export function useComposer(job: Job, onSending: (noteId: string) => void): Comp
     },
     photos,
     setPhotos,
+    async addPhotos() {
+      const target = { draftKey: noteKey, link: linkTo(job) };
+      const picked = await pickPhotos(LIMITS.photos - photos.length, target);
+      if (picked.length > 0) setPhotos((existing) => [...existing, ...picked]);
+    },
     left,
-    audience: readers.filter(({ userId }) => userId !== me.userId),
+    audience,
     problem: problem(),
     editing: edit.noteId !== '',
     async cancelEdit() {

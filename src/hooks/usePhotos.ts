@@ -9,7 +9,7 @@ import type { Session } from '../auth/session';
 import { t } from '../i18n';
 import type { PhotoUri } from '../lib/photos/album';
 import type { PhotoRef, PickedPhoto } from '../lib/photos/names';
-import { startPhotos, type SessionPhotos } from '../lib/photos/photos';
+import { startPhotos, type PickerTarget, type SessionPhotos } from '../lib/photos/photos';
 import { photosAt, type PhotoPlace, type PlacedPhoto } from '../lib/photos/places';
 import type { Original, PhotoPicker } from '../ports/photos';
 import { choose, confirm, showToast } from '../ui';
@@ -51,12 +51,18 @@ async function askForPictures(picker: PhotoPicker, most: number): Promise<Origin
   return picked.slice(0, most);
 }
 
-async function pickPhotos(session: Session, most: number): Promise<PickedPhoto[]> {
+async function pickPhotos(
+  session: Session,
+  most: number,
+  target?: PickerTarget,
+): Promise<PickedPhoto[]> {
   if (most < 1) {
     showToast({ text: t.photos.full(LIMITS.photos) });
     return [];
   }
   const photos = session.extension(startPhotos);
+  // Not awaited: a browser opens its file dialog only during the user's gesture.
+  photos.savePickerTarget(target).catch(showFailure);
   const originals = await askForPictures(session.ports.photoPicker, most);
   const picked: PickedPhoto[] = [];
   photos.preparing.setState((count) => count + originals.length);
@@ -69,9 +75,12 @@ async function pickPhotos(session: Session, most: number): Promise<PickedPhoto[]
 }
 
 /** Asks for up to `most` photos. It explains whatever goes wrong, and gives those that worked. */
-export function usePickPhotos(): (most: number) => Promise<PickedPhoto[]> {
+export function usePickPhotos(): (most: number, target?: PickerTarget) => Promise<PickedPhoto[]> {
   const client = useClient();
-  return useCallback((most) => pickPhotos(required(client.session, 'a session'), most), [client]);
+  return useCallback(
+    (most, target) => pickPhotos(required(client.session, 'a session'), most, target),
+    [client],
+  );
 }
 
 /** Call it after `send`. Resolves once the photos are queued on disk. */
@@ -88,14 +97,14 @@ type PhotosUpdate = readonly PickedPhoto[] | ((held: PickedPhoto[]) => readonly 
 
 /** Photos on something that is still being written, kept through restarts. */
 export function useDraftPhotos(key: string): [PickedPhoto[], (update: PhotosUpdate) => void] {
-  const { drafts } = useSessionPhotos();
+  const sessionPhotos = useSessionPhotos();
+  const { drafts } = sessionPhotos;
   const write = useCallback(
     (update: PhotosUpdate) => {
       const photos = typeof update === 'function' ? update(drafts.get(key) ?? []) : update;
-      const kept = photos.map(({ id, file }) => ({ id, file }));
-      drafts.set(key, kept.length > 0 ? kept : undefined).catch(showFailure);
+      sessionPhotos.saveDraft(key, photos).catch(showFailure);
     },
-    [drafts, key],
+    [sessionPhotos, drafts, key],
   );
   return [useStore(drafts.store, (all) => all[key] ?? NO_PHOTOS), write];
 }

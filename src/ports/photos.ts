@@ -11,6 +11,8 @@ export interface PhotoPicker {
   hasCamera(): boolean;
   /** Empty when the person cancels. A browser may give more than `most`. */
   pick(source: PhotoSource, most: number): Promise<Original[] | 'denied'>;
+  /** Returns, once, the result of a `pick` during which Android destroyed the app. */
+  takePendingResult(): Promise<Original[]>;
   /** An upright JPEG within the size limit, without tags. Rejects if it isn't a picture. */
   toJpeg(original: Original): Promise<ArrayBuffer>;
 }

@@ -31,6 +31,14 @@ async function fire(target, event, ...args) {
 export const press = (target) => fire(target, 'press');
 export const type = (target, text) => fire(target, 'changeText', text);
 
+async function renderApp(device) {
+  const App = createApp(device.ports(), (client) => clients.push(client));
+  render(<App />);
+  await settled();
+  await settled(() => jest.advanceTimersByTimeAsync(500));
+  return device;
+}
+
 /** Maya's household at five in the afternoon, with Sam as its helper. */
 export async function startFamily() {
   const started = Date.now();
@@ -66,13 +74,12 @@ export async function startFamily() {
       await maya.syncNow();
       return payload.id;
     },
-    async openApp(userId) {
-      const device = deviceOf(userId);
-      const App = createApp(device.ports(), (client) => clients.push(client));
-      render(<App />);
-      await settled();
-      await settled(() => jest.advanceTimersByTimeAsync(500));
-      return device;
+    openApp: (userId) => renderApp(deviceOf(userId)),
+    /** Stops the most recently opened app, and starts another on the same `device`. */
+    restartApp(device) {
+      screen.unmount();
+      clients.pop().stop();
+      return renderApp(device);
     },
   };
 }

@@ -26,10 +26,13 @@ export class MemoryPhotoFiles {
 export class TestPhotoPicker implements PhotoPicker {
   /** What the person picks next. */
   answer: Original[] | 'denied' = [];
+  /** The result of a pick that outlived the app's process. */
+  pendingResult: Original[] = [];
   /** What any picture turns into. */
   jpeg = new ArrayBuffer(1);
 
   hasCamera = () => true;
   pick = async () => this.answer;
+  takePendingResult = async () => this.pendingResult.splice(0);
   toJpeg = async () => this.jpeg;
 }

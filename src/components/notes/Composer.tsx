@@ -1,11 +1,10 @@
 // The field docked under a thread. It holds its own state, so typing redraws nothing else.
-import { LIMITS } from '@porchnote/core/limits';
 import { useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useComposer } from '../../hooks/useComposer';
-import { usePickPhotos, useSessionPhotos } from '../../hooks/usePhotos';
+import { useSessionPhotos } from '../../hooks/usePhotos';
 import { t } from '../../i18n';
 import { nameOf, namesOf } from '../../lib/format/people';
 import { suggestMentions } from '../../lib/text/mentions';
@@ -15,6 +14,7 @@ import { Caption, Chip, ChipRow, Column, IconButton, PillInput, Row, Text } from
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { PickedPhotos } from '../photos/PickedPhotos';
+import { MAX_FONT_SCALE } from './fontScale';
 
 interface ComposerProps {
   job: Job;
@@ -35,16 +35,10 @@ function isSendKey({ nativeEvent }: TextInputKeyPressEvent): boolean {
 export function Composer({ job, inputRef, onSending }: ComposerProps): ReactElement {
   const draft = useComposer(job, onSending);
   const { text, photos, left, audience, problem, editing } = draft;
-  const pickPhotos = usePickPhotos();
   const resizing = useStore(useSessionPhotos().preparing) > 0;
   const [cursor, setCursor] = useState(0);
   const suggestions = suggestMentions(text, cursor, audience);
   useAnnouncement(problem);
-
-  async function addPhotos(): Promise<void> {
-    const picked = await pickPhotos(LIMITS.photos - photos.length);
-    if (picked.length > 0) draft.setPhotos((held) => [...held, ...picked].slice(0, LIMITS.photos));
-  }
 
   function submit(): void {
     if (resizing) return;
@@ -82,7 +76,7 @@ export function Composer({ job, inputRef, onSending }: ComposerProps): ReactElem
         </ChipRow>
       )}
       <Row justify="space-between">
-        <Caption icon="eye-outline" testID="note-audience">
+        <Caption icon="eye-outline" maxFontSizeMultiplier={MAX_FONT_SCALE} testID="note-audience">
           {audience.length > 0 ? words.audience(namesOf(audience)) : words.nobodyElse}
         </Caption>
         {left >= 0 && left <= COUNT_DOWN_FROM && (
@@ -104,7 +98,7 @@ export function Composer({ job, inputRef, onSending }: ComposerProps): ReactElem
           {...(editing
             ? { icon: 'close', label: words.cancelEdit, testID: 'note-cancel' }
             : { icon: 'camera-outline', label: words.addPhotos, testID: 'note-photos' })}
-          onPress={editing ? draft.cancelEdit : addPhotos}
+          onPress={editing ? draft.cancelEdit : draft.addPhotos}
         />
         <Column fill>
           <PillInput

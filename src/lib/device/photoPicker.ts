@@ -2,6 +2,7 @@ import { LIMITS } from '@porchnote/core/limits';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageManipulatorContext } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -46,6 +47,11 @@ export const photoPicker: PhotoPicker = {
     // The system's own picker needs no permission: the app gets only what was picked.
     const options = { allowsMultipleSelection: most > 1, selectionLimit: most };
     return (await launchImageLibraryAsync({ ...options, orderedSelection: true })).assets ?? [];
+  },
+
+  async takePendingResult() {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? (result.assets ?? []) : [];
   },
 
   async toJpeg({ uri, width, height }) {

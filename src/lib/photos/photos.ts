@@ -1,5 +1,6 @@
 // A session's photos: those it holds, those it is sending, and those in drafts. Files that nothing
 // refers to any more are removed at each start, and whenever a pull takes something away.
+import { LIMITS } from '@porchnote/core/limits';
 import { DAY_MS } from '@porchnote/core/time';
 import { createStore } from 'zustand/vanilla';
 
@@ -12,9 +13,18 @@ import { SavedMap } from '../../store/savedMap';
 import { ReadableError } from '../errors';
 import type { RowChange } from '../sync/context';
 import { Job } from '../sync/job';
+import type { JobLink } from '../views/job';
 import { Album } from './album';
 import { fullRef, kindOf, ownFile, portraitRef, type PickedPhoto } from './names';
 import { PhotoQueue } from './queue';
+
+/** The note draft that the picker was opened for, and the item page that shows it. */
+export interface PickerTarget {
+  draftKey: string;
+  link: JobLink;
+}
+
+const PICKER_TARGET_KEY = 'photoPickerTarget';
 
 function freesAFile({ table, before, after }: RowChange): boolean {
   if (table === 'memberships') return !!before?.photoUrl && before.photoUrl !== after?.photoUrl;
@@ -60,6 +70,30 @@ export class SessionPhotos implements Extension {
     const file = ownFile(id, clock.now());
     await this.album.keep(file, jpeg);
     return { id, file, uri: this.album.uris.getState()[file] ?? undefined };
+  }
+
+  /** Persists at most `LIMITS.photos` of `photos`. An empty list removes the draft. */
+  saveDraft(draftKey: string, photos: readonly PickedPhoto[]): Promise<void> {
+    const stored = photos.slice(0, LIMITS.photos).map(({ id, file }) => ({ id, file }));
+    return this.drafts.set(draftKey, stored.length > 0 ? stored : undefined);
+  }
+
+  /** Call before opening the picker. `target` is undefined for a form that has no saved draft. */
+  savePickerTarget(target: PickerTarget | undefined): Promise<void> {
+    return this.session.settings.set(PICKER_TARGET_KEY, target);
+  }
+
+  /** Adds the picker's pending result to its target draft. Returns null if there is none. */
+  async recoverPendingPhotos(): Promise<JobLink | null> {
+    const originals = await this.session.ports.photoPicker.takePendingResult();
+    const target = this.session.settings.get(PICKER_TARGET_KEY) as PickerTarget | undefined;
+    if (!target || originals.length === 0) return null;
+    await this.drafts.load();
+    for (const original of originals) {
+      const photo = await this.prepare(original);
+      await this.saveDraft(target.draftKey, [...(this.drafts.get(target.draftKey) ?? []), photo]);
+    }
+    return target.link;
   }
 
   /** Needs a connection, like the rest of a profile. */

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { findMentions, suggestMentions } from './mentions';
+import { findMentions, resolveMentions, suggestMentions } from './mentions';
 
 const people = ['Sam Lee', 'Samantha', 'José', 'Dan Park', 'Dan Ortiz', '奶奶'].map(
   (displayName) => ({ displayName }),
@@ -22,6 +22,28 @@ test.each([
 
 test('a shared first name reaches both people', () => {
   expect(findMentions('@dan', people).map(({ person }) => person)).toEqual(people.slice(3, 5));
+});
+
+const sam = { displayName: 'Sam' };
+const samLee = { displayName: 'Sam Lee' };
+const namesakes = [sam, samLee];
+
+test('a whole display name takes precedence over another member’s first name', () => {
+  expect(resolveMentions('@Sam hi', namesakes, namesakes).recipients).toEqual([sam]);
+});
+
+test('an ambiguous name resolves to the member in the audience', () => {
+  expect(resolveMentions('@Sam hi', namesakes, [samLee])).toEqual({
+    recipients: [samLee],
+    excluded: [],
+  });
+});
+
+test('the full name of an excluded member does not resolve to a namesake', () => {
+  expect(resolveMentions('@Sam Lee hi', namesakes, [sam])).toEqual({
+    recipients: [],
+    excluded: [samLee],
+  });
 });
 
 test('suggestions complete the word at the cursor and leave the rest', () => {

@@ -43,6 +43,30 @@ export function findMentions<P extends Named>(
   });
 }
 
+/**
+ * Splits the `members` that `text` mentions into `recipients`, who are in `audience`, and
+ * `excluded`, who are not. An ambiguous name resolves to the audience first, and then to the
+ * member whose whole display name it is.
+ */
+export function resolveMentions<P extends Named>(
+  text: string,
+  members: readonly P[],
+  audience: readonly P[],
+): { recipients: P[]; excluded: P[] } {
+  const mentions = findMentions(text, members);
+  const recipients: P[] = [];
+  const excluded: P[] = [];
+  for (const { start, end } of mentions) {
+    const name = foldText(text.slice(start + 1, end));
+    const candidates = mentions.filter((each) => each.start === start).map(({ person }) => person);
+    const readers = candidates.filter((person) => audience.includes(person));
+    const exactMatches = readers.filter(({ displayName }) => foldText(displayName) === name);
+    if (readers.length === 0) excluded.push(...candidates);
+    else recipients.push(...(exactMatches.length > 0 ? exactMatches : readers));
+  }
+  return { recipients: [...new Set(recipients)], excluded: [...new Set(excluded)] };
+}
+
 /** The people whom the word at the cursor could become, each with the text that would result. */
 export function suggestMentions<P extends Named>(
   text: string,
