@@ -1,14 +1,17 @@
 // Runs Expo's development server on the dev entry.
-import { spawn, type ChildProcess } from 'node:child_process';
-import { setTimeout as pause } from 'node:timers/promises';
+import { spawn, type ChildProcessByStdio } from 'node:child_process';
+import { createInterface } from 'node:readline';
+import type { Readable } from 'node:stream';
 
-export function startExpo(port: number, serverUrl: string, onNetwork: boolean): ChildProcess {
+type ExpoProcess = ChildProcessByStdio<null, Readable, null>;
+
+export function startExpo(port: number, serverUrl: string, onNetwork: boolean): ExpoProcess {
   const reach = onNetwork ? '--lan' : '--localhost';
-  return spawn(
+  const expo = spawn(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'start', __dirname, '--web', reach, '--port', String(port)],
     {
-      stdio: ['ignore', 'inherit', 'inherit'],
+      stdio: ['ignore', 'pipe', 'inherit'],
       env: {
         ...process.env,
         BROWSER: 'none',
@@ -21,8 +24,19 @@ export function startExpo(port: number, serverUrl: string, onNetwork: boolean): 
       },
     },
   );
+  expo.stdout.pipe(process.stdout);
+  return expo;
 }
 
-export async function untilServing(url: string): Promise<void> {
-  while (!(await fetch(url).catch(() => null))) await pause(200);
+/**
+ * Resolves once `expo` prints its URL. Polling `port` instead would also accept a response from
+ * another process that bound it first.
+ */
+export function waitUntilListening(expo: ExpoProcess, port: number): Promise<void> {
+  const urlPattern = new RegExp(`http://\\S+:${port}`);
+  return new Promise((resolve) => {
+    createInterface({ input: expo.stdout }).on('line', (line) => {
+      if (urlPattern.test(line)) resolve();
+    });
+  });
 }

@@ -1,35 +1,28 @@
 // `npm run dev`: the API with a printing mailer and a demo household, and Expo beside it.
-import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { pino } from 'pino';
 import { startServer } from '../backend/src/server';
-import { ensureDatabase, runSql } from './database';
-import { seedCare } from './demo/care';
-import { DEMO_LOGINS, DEMO_PASSWORD, gatherFamily } from './demo/family';
-import { seedWeek } from './demo/week';
-import { startExpo, untilServing } from './expo';
+import { ensureDatabase } from './database';
+import { DEMO_HOUSEHOLD_NAME, DEMO_LOGINS, DEMO_PASSWORD } from './demo/family';
+import { ensureDemoSeeded } from './demo/seed';
+import { startExpo, waitUntilListening } from './expo';
+import { findFreePort } from './ports';
 import { printingMailer } from './printingMailer';
 
 /** This computer's address on the local network, for trying the app on a phone. */
 const networkHost = process.env.DEV_HOST;
 const host = networkHost ? '0.0.0.0' : '127.0.0.1';
 
-async function freePortFrom(port: number): Promise<number> {
-  const probe = createServer().listen(port, host);
-  const free = await once(probe, 'listening').catch(() => null);
-  if (!free) return freePortFrom(port + 1);
-  await once(probe.close(), 'close');
-  return port;
-}
-
-function printWelcome(appUrl: string, apiUrl: string): void {
-  const logins = DEMO_LOGINS.map(({ role, email }) => `  ${role.padEnd(8)} ${email}`);
+function printWelcome(appUrl: string, apiUrl: string, hasDemo: boolean): void {
+  const demoLines = [
+    `Demo logins, all with the password ${DEMO_PASSWORD}`,
+    ...DEMO_LOGINS.map(({ role, email }) => `  ${role.padEnd(8)} ${email}`),
+    `Their household "${DEMO_HOUSEHOLD_NAME}" is reset at each day's first start. Rename it to keep your changes.`,
+  ];
   console.log(
     [
       `\nPorchnote is at ${appUrl} (API: ${apiUrl})\n`,
-      `Demo logins, all with the password ${DEMO_PASSWORD}`,
-      ...logins,
+      ...(hasDemo ? demoLines : ['The demo was not seeded: the database already has accounts.']),
       '\nSign-in codes and invite links are printed here. Ctrl-C stops everything.\n',
     ].join('\n'),
   );
@@ -37,7 +30,7 @@ function printWelcome(appUrl: string, apiUrl: string): void {
 
 async function main(): Promise<void> {
   const databaseUrl = await ensureDatabase('porchnote_dev');
-  const [appPort, port] = [await freePortFrom(8081), await freePortFrom(8787)];
+  const [appPort, port] = [await findFreePort(8081), await findFreePort(8787)];
   const [publicUrl, apiUrl] = [appPort, port].map(
     (each) => `http://${networkHost ?? 'localhost'}:${each}`,
   ) as [string, string];
@@ -56,18 +49,20 @@ async function main(): Promise<void> {
     allowedOrigins: [publicUrl, `http://localhost:${appPort}`, `http://127.0.0.1:${appPort}`],
   });
 
-  const isEmpty = (await runSql(databaseUrl, 'select from users limit 1')).length === 0;
-  if (isEmpty) {
-    const family = await gatherFamily(`http://127.0.0.1:${port}`, mailer.nextMail);
-    await seedWeek(family);
-    await seedCare(family);
-  }
-
   const expo = startExpo(appPort, apiUrl, Boolean(networkHost));
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
-  expo.on('exit', (code) => void server.stop().finally(() => process.exit(code ?? 0)));
-  await untilServing(`http://localhost:${appPort}`);
-  printWelcome(publicUrl, apiUrl);
+  for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) process.on(event, () => expo.kill());
+  // Expo also exits with code 0 when `appPort` is taken, so only a requested stop is a success.
+  expo.on('exit', () => void server.stop().finally(() => process.exit(expo.killed ? 0 : 1)));
+
+  const [hasDemo] = await Promise.all([
+    ensureDemoSeeded({
+      databaseUrl,
+      apiUrl: `http://127.0.0.1:${port}`,
+      nextMail: mailer.nextMail,
+    }),
+    waitUntilListening(expo, appPort),
+  ]);
+  printWelcome(publicUrl, apiUrl, hasDemo);
 }
 
 main().catch((error: Error) => {

@@ -1,12 +1,13 @@
 // The demo family and their test logins. They sign up through the real API, as anyone would.
 import { randomUUID } from 'node:crypto';
-import type { OpResult, Session } from '@porchnote/core/api';
+import type { OpResult, Session, User } from '@porchnote/core/api';
 import type { ClockTime, Day, Household, Instant } from '@porchnote/core/model';
 import type { Change } from '@porchnote/core/ops/apply';
 import { addDays, dayOf, instantOf, MINUTE_MS, toInstant } from '@porchnote/core/time';
 import axios, { type AxiosInstance } from 'axios';
 
 export const DEMO_PASSWORD = 'porchnote-demo';
+export const DEMO_HOUSEHOLD_NAME = 'Home';
 
 export const DEMO_LOGINS = [
   { name: 'Maya', email: 'maya@example.com', role: 'owner' },
@@ -31,6 +32,14 @@ export const minutesAgo = (minutes: number): Instant => toInstant(Date.now() - m
 export const day = (fromToday: number): Day => addDays(dayOf(minutesAgo(0), timeZone), fromToday);
 export const at = (fromToday: number, time: ClockTime = '00:00'): Instant =>
   instantOf(day(fromToday), time, timeZone);
+
+async function deletePreviousDemoHousehold(owner: Person): Promise<void> {
+  const { data: user } = await owner.http.get<User>('/me');
+  const previous = user.households.find(
+    ({ name, role }) => name === DEMO_HOUSEHOLD_NAME && role === 'owner',
+  );
+  if (previous) await owner.http.delete(`/households/${previous.id}`);
+}
 
 /** `nextMail` waits for the next e-mail to an address, and gives its subject and text. */
 export async function gatherFamily(
@@ -67,8 +76,9 @@ export async function gatherFamily(
   }
 
   const maya = await signUp(DEMO_LOGINS[0]);
-  householdId = (await maya.http.post<Household>('/households', { name: 'Home', timeZone })).data
-    .id;
+  await deletePreviousDemoHousehold(maya);
+  const household = { name: DEMO_HOUSEHOLD_NAME, timeZone };
+  householdId = (await maya.http.post<Household>('/households', household)).data.id;
 
   async function join(login: Login): Promise<Person> {
     const { email, role } = login;
