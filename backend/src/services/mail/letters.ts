@@ -7,6 +7,7 @@ import type { Item } from '@porchnote/core/model';
 import type { Transaction } from '@porchnote/core/ops/transaction';
 import { afterQuietHours } from '@porchnote/core/reminderTimes';
 import { startOf } from '@porchnote/core/schedule';
+import { ascending } from '@porchnote/core/time';
 import type { Queries } from '../../db/database';
 import type { Mail } from '../../ports';
 import type { Letter } from '../../repos/mailQueue';
@@ -39,10 +40,10 @@ function aboutNote(
   const note = tx.get('notes', noteId);
   if (!note || note.deletedAt) return;
   const author = tx.member(note.authorId)?.displayName;
-  if (kind === 'incident') return incidentMail(about, noteId, author);
+  if (kind === 'incident') return incidentMail(about, note, author);
   const { userId } = tx.actor;
   const isUnread = note.mentionIds.includes(userId) && !note.seenBy.includes(userId);
-  return isUnread && wantsAlerts(reading) ? mentionMail(about, noteId, author) : undefined;
+  return isUnread && wantsAlerts(reading) ? mentionMail(about, note, author) : undefined;
 }
 
 function aboutBriefing(reading: Reading, version: string): Mail | undefined {
@@ -50,12 +51,13 @@ function aboutBriefing(reading: Reading, version: string): Mail | undefined {
   const info = tx.get('caregiverInfo', item.id);
   // A later version has a letter of its own.
   if (!info || versionOf(info) !== version || !wantsAlerts(reading)) return;
-  const isStale = tx
+  const [firstStale] = tx
     .find('briefingReads', 'itemId', item.id)
     .filter((read) => read.userId === tx.actor.userId && changedSections(info, read).length > 0)
-    .map((read) => tx.get('occurrences', read.occurrenceId))
-    .some((occurrence) => occurrence && !isOccurrenceOver(item, occurrence, tx.zone, tx.at));
-  return isStale ? briefingMail(about) : undefined;
+    .flatMap((read) => tx.get('occurrences', read.occurrenceId) ?? [])
+    .filter((occurrence) => !isOccurrenceOver(item, occurrence, tx.zone, tx.at))
+    .sort((a, b) => ascending(a.day ?? '', b.day ?? ''));
+  return firstStale && briefingMail(about, firstStale.day);
 }
 
 function aboutReminder({ tx, item, prefs, about }: Reading, reminderId: string): Mail | undefined {
@@ -64,7 +66,13 @@ function aboutReminder({ tx, item, prefs, about }: Reading, reminderId: string):
   const occurrence =
     reminder?.state === 'sent' ? tx.get('occurrences', reminder.occurrenceId) : undefined;
   const start = occurrence?.status === 'open' && startOf(occurrence);
-  return start ? reminderMail(about, start, item.allDay, tx.zone) : undefined;
+  if (!start) return;
+  return reminderMail(about, {
+    start,
+    allDay: item.allDay,
+    timeZone: tx.zone,
+    day: occurrence.day,
+  });
 }
 
 export async function wordLetter(
@@ -80,7 +88,8 @@ export async function wordLetter(
     const about = {
       to: account.email,
       title: item.title,
-      link: `${deps.publicUrl}/item/${item.id}`,
+      itemId: item.id,
+      publicUrl: deps.publicUrl,
     };
     const reading = { tx, item, prefs: account.prefs, about };
     switch (letter.kind) {

@@ -1,18 +1,41 @@
 // The words of every e-mail. None quotes a note or a briefing: those stay behind the sign-in.
 import type { InvitePreview } from '@porchnote/core/api';
 import { LIMITS } from '@porchnote/core/limits';
-import type { Instant } from '@porchnote/core/model';
+import type { Day, Instant, Note } from '@porchnote/core/model';
 import type { Mail } from '../../ports';
-import { layOut } from './layout';
+import { layOut, type Content } from './layout';
 
-/** Who a letter goes to, and the title and address of its item. */
+/** The recipient of an e-mail, and the item that it links to. */
 export interface About {
   to: string;
   title: string;
-  link: string;
+  itemId: string;
+  publicUrl: string;
 }
 
-const OFF_SWITCH = 'You can turn these e-mails off in Porchnote, under Settings.';
+const ROLE_DESCRIPTIONS = {
+  copilot:
+    'You’ll run the household together: its tasks, chores and events, with the notes that go with them.',
+  helper:
+    'You’ll see the jobs and events shared with you, with the notes, contacts and routines that go with them.',
+};
+
+/** Omits null values. Without `day`, a link to a recurring item opens its current occurrence. */
+function buildItemUrl(
+  { publicUrl, itemId }: About,
+  params: { day: Day | null; noteId?: string },
+  subpath = '',
+): string {
+  const url = new URL(`${publicUrl}/item/${itemId}${subpath}`);
+  for (const [name, value] of Object.entries(params)) {
+    if (value) url.searchParams.set(name, value);
+  }
+  return url.href;
+}
+
+function buildOptOutLink({ publicUrl }: About): Content['footerLink'] {
+  return { label: 'Turn these e-mails off', link: `${publicUrl}/notifications` };
+}
 
 const named = (name: string | undefined): string => name || 'Someone';
 
@@ -31,45 +54,57 @@ export function inviteMail(
 ): Mail {
   return layOut(email, {
     subject: `${named(invitedByName)} invited you to ${householdName} on Porchnote`,
-    lead: `${named(invitedByName)} invited you to join ${householdName} as a ${role}.`,
+    lead: `${named(invitedByName)} invited you to join ${householdName} on Porchnote, as a ${role}. ${ROLE_DESCRIPTIONS[role]}`,
     main: { label: 'See the invitation', link },
     footer: `The link works for ${LIMITS.inviteDays} days. There is nothing to install.`,
   });
 }
 
-export function mentionMail({ to, title, link }: About, noteId: string, author?: string): Mail {
+export function mentionMail(about: About, note: Note, author?: string): Mail {
+  const { to, title } = about;
   return layOut(to, {
     subject: `${named(author)} mentioned you on “${title}”`,
     lead: `${named(author)} mentioned you in a note on “${title}”.`,
-    main: { label: 'Read the note', link: `${link}?noteId=${noteId}` },
-    footer: OFF_SWITCH,
+    main: { label: 'Read the note', link: buildItemUrl(about, { noteId: note.id, day: note.day }) },
+    footer: 'You hadn’t seen it in Porchnote yet.',
+    footerLink: buildOptOutLink(about),
   });
 }
 
-export function incidentMail({ to, title, link }: About, noteId: string, author?: string): Mail {
+export function incidentMail(about: About, note: Note, author?: string): Mail {
+  const { to, title } = about;
   return layOut(to, {
     subject: `${named(author)} logged an incident on “${title}”`,
     lead: `${named(author)} logged an incident on “${title}”. Please look at it now.`,
-    main: { label: 'See what happened', link: `${link}?noteId=${noteId}` },
+    main: {
+      label: 'See what happened',
+      link: buildItemUrl(about, { noteId: note.id, day: note.day }),
+    },
     footer: 'Porchnote always e-mails incidents to the people who run the household.',
   });
 }
 
-export function briefingMail({ to, title, link }: About): Mail {
+export function briefingMail(about: About, day: Day | null): Mail {
+  const { to, title } = about;
   return layOut(to, {
     subject: `The briefing for “${title}” has changed`,
     lead: `The briefing for “${title}” has changed since you read it.`,
-    main: { label: 'See what changed', link: `${link}/briefing` },
-    footer: OFF_SWITCH,
+    main: { label: 'See what changed', link: buildItemUrl(about, { day }, '/briefing') },
+    footer: 'Tap “Got it” there, so the family knows you’ve seen it.',
+    footerLink: buildOptOutLink(about),
   });
 }
 
-export function reminderMail(
-  { to, title, link }: About,
-  start: Instant,
-  allDay: boolean,
-  timeZone: string,
-): Mail {
+interface ReminderTiming {
+  start: Instant;
+  allDay: boolean;
+  timeZone: string;
+  /** The occurrence's `day`. Null for an item that does not recur. */
+  day: Day | null;
+}
+
+export function reminderMail(about: About, { start, allDay, timeZone, day }: ReminderTiming): Mail {
+  const { to, title } = about;
   const when = new Date(start).toLocaleString('en', {
     timeZone,
     dateStyle: 'full',
@@ -78,7 +113,8 @@ export function reminderMail(
   return layOut(to, {
     subject: `Reminder: ${title}`,
     lead: `“${title}” is planned for ${when}.`,
-    main: { label: 'Open in Porchnote', link },
-    footer: `None of your devices had this reminder, so it comes by e-mail. ${OFF_SWITCH}`,
+    main: { label: 'Open in Porchnote', link: buildItemUrl(about, { day }) },
+    footer: 'None of your devices had this reminder, so it comes by e-mail.',
+    footerLink: buildOptOutLink(about),
   });
 }
