@@ -1,6 +1,7 @@
 import { isTimeZone } from '@porchnote/core/time';
 import { expect, test } from 'vitest';
 
+import { TIME_ZONE_ALIASES } from './timeZoneAliases';
 import { cityOf, findZones, zoneOf } from './timeZones';
 
 test.each([
@@ -14,6 +15,12 @@ test.each([
   ['india', 'Kolkata'],
   ['Zürich', 'Zurich'],
   ['germany', 'Berlin'],
+  ['uk', 'London'],
+  ['pacific', 'Los Angeles'],
+  ['EST', 'New York'],
+  ['united states', 'New York'],
+  ['san francisco', 'Los Angeles'],
+  ['delhi', 'Kolkata'],
 ])('searching for "%s" finds %s', (query, city) => {
   expect(findZones(query)[0]?.city).toBe(city);
 });
@@ -23,6 +30,11 @@ test('an empty search lists every zone, and each can be used', () => {
   expect(ids.length).toBeGreaterThan(400);
   expect(ids.filter((id) => !isTimeZone(id))).toEqual([]);
   expect(findZones('atlantis')).toEqual([]);
+});
+
+test('every alias belongs to a listed zone', () => {
+  const ids = findZones('').map(({ id }) => id);
+  expect(ids).toEqual(expect.arrayContaining(Object.keys(TIME_ZONE_ALIASES)));
 });
 
 test('a device’s own id is described though the list spells it otherwise, or lacks it', () => {

@@ -3,6 +3,7 @@ import { ascending } from '@porchnote/core/time';
 
 import listed from '../../assets/timeZones.json';
 import { foldText } from './search/fold';
+import { TIME_ZONE_ALIASES } from './timeZoneAliases';
 
 export interface Zone {
   id: string;
@@ -38,13 +39,19 @@ export function cityOf(id: string): string {
 
 const wordsOf = (text: string): string[] => foldText(text).match(/[^\s/_,.()-]+/g) ?? [];
 
+const listNames = ({ id, city, about }: Zone): string[] => [
+  city,
+  ...about,
+  ...(TIME_ZONE_ALIASES[id] ?? []),
+];
+
 let index: { zone: Zone; words: string[] }[] | undefined;
 
 function indexed(): NonNullable<typeof index> {
   index ??= Object.entries<string[]>({ ...listed, UTC: [] })
     .map(([id, about]) => ({ id, city: cityOf(id), about }))
     .sort((a, b) => ascending(foldText(a.city), foldText(b.city)))
-    .map((zone) => ({ zone, words: wordsOf([zone.city, zone.id, ...zone.about].join(' ')) }));
+    .map((zone) => ({ zone, words: wordsOf([zone.id, ...listNames(zone)].join(' ')) }));
   return index;
 }
 
@@ -54,14 +61,22 @@ export function zoneOf(id: string): Zone {
   return { id, city, about: indexed().find(({ zone }) => zone.city === city)?.zone.about ?? [] };
 }
 
-/** A city or country of just that name comes first, so that "india" gives Kolkata before Indianapolis. */
+/** Ranks exact names first, then populous zones, then by city. An empty `query` lists all by city. */
 export function findZones(query: string): Zone[] {
-  const typed = wordsOf(query);
-  const found = indexed().filter(({ words }) =>
-    typed.every((start) => words.some((word) => word.startsWith(start))),
+  const queryWords = wordsOf(query);
+  const matches = indexed()
+    .filter(({ words }) =>
+      queryWords.every((prefix) => words.some((word) => word.startsWith(prefix))),
+    )
+    .map(({ zone }) => zone);
+  if (queryWords.length === 0) return matches;
+
+  const populous = Object.keys(TIME_ZONE_ALIASES).flatMap((id) =>
+    matches.filter((zone) => zone.id === id),
   );
-  const named = found.filter(({ zone }) =>
-    [zone.city, ...zone.about].some((name) => wordsOf(name).join() === typed.join()),
+  const ranked = [...populous, ...matches];
+  const exact = ranked.filter((zone) =>
+    listNames(zone).some((name) => wordsOf(name).join() === queryWords.join()),
   );
-  return [...new Set([...named, ...found])].map(({ zone }) => zone);
+  return [...new Set([...exact, ...ranked])];
 }
