@@ -23,7 +23,7 @@ export function workableNote(tx: Transaction, id: string): { note: Note; item: I
 }
 
 /** The same note on other items: its original, and every copy that a pin carried along. */
-function twinsOf(tx: Transaction, note: Note): Note[] {
+export function twinsOf(tx: Transaction, note: Note): Note[] {
   const originId = note.copyOf ?? note.id;
   const origin = tx.get('notes', originId);
   const all = [...(origin ? [origin] : []), ...tx.find('notes', 'copyOf', originId)];
