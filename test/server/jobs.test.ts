@@ -36,6 +36,17 @@ test('mail is tried again when SMTP was down, and waits unreadable', async () =>
   );
 });
 
+test('an SMTP failure is logged with its error code', async () => {
+  await server.mailbox.stop();
+  await call(server, 'POST', '/auth/code', { email: 'logged@example.com' });
+  const entry = await until('the log entry', () =>
+    server.logs.map((line) => JSON.parse(line)).find(({ job }) => job === 'mail'),
+  );
+  await server.mailbox.resume();
+  await server.mailSettled();
+  expect(entry.fault.code).toBe('ESOCKET');
+});
+
 test('mail that a dead process was sending goes out', async () => {
   await server.mailbox.stop();
   await call(server, 'POST', '/auth/code', { email: 'stranded@example.com' });

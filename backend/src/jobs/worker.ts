@@ -32,12 +32,14 @@ export function workerLogger(log: Logger): WorkerLogger {
 }
 
 /** The queue stores and logs a failed job's error, so only what is safe to keep is thrown on. */
-function task(work: Task): Task {
+function task(log: Logger, work: Task): Task {
   return async (payload, helpers) => {
     try {
       await work(payload, helpers);
     } catch (error) {
-      throw new Error(JSON.stringify(faultOf(error)));
+      const fault = faultOf(error);
+      log.warn({ job: helpers.job.task_identifier, fault }, 'A job failed');
+      throw new Error(fault.code ?? fault.type);
     }
   };
 }
@@ -57,9 +59,9 @@ export async function startWorker(
     // Batched results are retried, so a job that ends while the database is away isn't run again.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: {
-      mail: task((job) => deliverMail(deps, job as MailJob)),
-      upkeep: task(() => upkeep(deps)),
-      sweep: task(async (_, { addJob }) => {
+      mail: task(deps.log, (job) => deliverMail(deps, job as MailJob)),
+      upkeep: task(deps.log, () => upkeep(deps)),
+      sweep: task(deps.log, async (_, { addJob }) => {
         await addJob(
           'sweep',
           {},
