@@ -18,12 +18,11 @@ export const categoryFields = z.object({
   name: field.label(LIMITS.categoryName),
   colour: z
     .string()
+    .overwrite((colour) => colour.replace(/^#(.)(.)(.)$/, '#$1$1$2$2$3$3'))
     .regex(/^#[0-9a-f]{6}$/i, 'Choose a colour.')
     .optional(),
-  icon: z
-    .string()
-    .regex(/^[a-z0-9-]{1,60}$/, 'Choose an icon.')
-    .optional(),
+  /** The app draws a default icon for a name that it doesn't know. */
+  icon: field.text(LIMITS.name).optional(),
 });
 
 function levelsFrom(folders: readonly Folder[], id: string): number {

@@ -12,7 +12,7 @@ import { refreshBriefing } from './briefingCopies';
 import { managedItem, requireManager, workableItem } from './guards';
 import { Merge } from './merge';
 import { alignReminders } from './reminders';
-import { forbidden, removed, rule, type Transaction } from './transaction';
+import { forbidden, invalid, removed, rule, type Transaction } from './transaction';
 
 /** How an op names the occurrence that it is about. Both are left out for a one-off. */
 export const onOccurrence = z.object({
@@ -48,6 +48,7 @@ export function locateOccurrence(
     return stored;
   }
   const named = ref.occurrenceId ?? day;
+  if (!named && item.recurrence) throw invalid('occurrenceId: Choose a date of this repeat.');
   if (!named || !item.seriesId || id !== occurrenceId(item, day)) throw removed();
   const part = partHolding(tx, item, day);
   const converted = findConverted(tx, part, day);

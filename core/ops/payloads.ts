@@ -4,6 +4,8 @@ import type { Op } from '../api';
 import type { TableName } from '../model';
 import { parsed } from './transaction';
 
+const PEOPLE_LIST_KEYS = ['assigneeIds', 'sharedWithIds'];
+
 /** Setting `deletedAt` is deleting. */
 export function intendedOp(table: TableName, op: string, payload: unknown): string {
   const isSoft = table === 'items' || table === 'notes';
@@ -33,5 +35,10 @@ export function readPayload(
   );
   // A briefing's id is its item's.
   if (table === 'caregiverInfo') fields.itemId ??= given.id;
+  // A bare list in `before` is unambiguous when the op sets exactly one list of people.
+  const [listKey, ...otherListKeys] = PEOPLE_LIST_KEYS.filter((key) => fields[key]);
+  if (Array.isArray(given.before) && listKey && otherListKeys.length === 0) {
+    fields.before = { [listKey]: given.before };
+  }
   return parsed(schema, fields);
 }

@@ -85,6 +85,35 @@ test('a helper may send a whole row back to tick or complete it, and still can�
   expect(await rowsOn('notes', itemId)).toMatchObject([{ authorId: helper.id }]);
 });
 
+test('before may be a bare list when the op sets one list of people', async () => {
+  const id = await owner.insert('items', { title: 'Bins' });
+  await owner.write('items', 'update', {
+    id,
+    assigneeIds: [helper.id, owner.id],
+    before: [helper.id],
+  });
+  expect(await rowsOn('items', id)).toMatchObject([{ assigneeIds: [owner.id] }]);
+});
+
+test('upper-case UUIDs are stored in lower case', async () => {
+  const id = randomUUID();
+  const assigneeIds = [helper.id.toUpperCase()];
+  await owner.write('items', 'insert', { id: id.toUpperCase(), title: 'Bins', assigneeIds });
+  expect(await rowsOn('items', id)).toMatchObject([{ assigneeIds: [helper.id] }]);
+});
+
+test('a category accepts any icon name and a 3-digit hex colour', async () => {
+  const id = await owner.insert('categories', { name: 'Pets', icon: '🐶', colour: '#f0a' });
+  expect(await rowsOn('categories', id)).toMatchObject([{ icon: '🐶', colour: '#ff00aa' }]);
+});
+
+test('a tick on a repeating item is invalid without an occurrence', async () => {
+  const schedule = { dueAt: server.clock.now(), recurrence: 'FREQ=MONTHLY' };
+  const itemId = await owner.insert('items', { title: 'Filter', ...schedule });
+  const id = await owner.insert('checklistEntries', { itemId, text: 'Rinse' });
+  expect(await owner.attempt('checklistEntries', 'update', { id, done: true })).toBe(422);
+});
+
 test('a counter serves as localId, also when it starts over', async () => {
   const id = await owner.insert('items', { title: 'Bins' });
   const rename = (localId, title) => {
