@@ -54,22 +54,37 @@ interface FormScrollProps {
   children: ReactNode;
 }
 
-/** Scrolls, and brings the field in use back into view when the keyboard takes its room. */
+/** A ScrollView that keeps the focused input visible when the keyboard opens or the content grows. */
 export function FormScroll({ ref, contentStyle, children }: FormScrollProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const offset = useRef(0);
+  const viewportHeight = useRef(0);
+  const contentHeight = useRef(0);
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scroller.current, []);
 
-  const revealField = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+  /** Scrolls down to the focused input, unless it is over `maxDistance` below the viewport. */
+  const revealField = (maxDistance = Infinity) => {
     if (!content.current) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       content.current,
       (_x, top, _width, height) => {
-        const y = top + height + space.xxl - layout.height;
-        if (y > offset.current) scroller.current?.scrollTo({ y });
+        const y = top + height + space.xxl - viewportHeight.current;
+        const distance = y - offset.current;
+        if (distance > 0 && distance <= maxDistance) scroller.current?.scrollTo({ y });
       },
     );
+  };
+
+  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    viewportHeight.current = layout.height;
+    revealField();
+  };
+
+  // Follows an input that the growth pushed out of view, but not one that the user scrolled away from.
+  const onContentSizeChange = (_width: number, height: number) => {
+    revealField(height - contentHeight.current + space.xxl);
+    contentHeight.current = height;
   };
 
   return (
@@ -83,7 +98,7 @@ export function FormScroll({ ref, contentStyle, children }: FormScrollProps): Re
         offset.current = event.nativeEvent.contentOffset.y;
       }}
       // A browser reveals the field itself, but scrolls by keyboard only what can take the focus.
-      {...(Platform.OS === 'web' ? { tabIndex: 0 } : { onLayout: revealField })}
+      {...(Platform.OS === 'web' ? { tabIndex: 0 } : { onLayout, onContentSizeChange })}
     >
       <View ref={content} collapsable={false} style={[styles.grow, contentStyle]}>
         {children}
