@@ -1,5 +1,6 @@
 import type { Day } from '@porchnote/core/model';
-import { repeatOf, timingOf } from '@porchnote/core/schedule';
+import { isOverdue, repeatOf, timingOf } from '@porchnote/core/schedule';
+import { useStore } from 'zustand';
 
 import { t } from '../i18n';
 import { describeMoment, describeRepeat, type Here } from '../lib/format/dates';
@@ -8,10 +9,12 @@ import { describeRowRepeat, describeRowTiming } from '../lib/format/row';
 import type { Job } from '../lib/views/job';
 import { useBriefingStatus } from './useBriefingStatus';
 import { useMember, useRow, useRowsShallow } from './useRows';
+import { useClient } from './useSession';
 
 export interface RowFacts {
   /** When it is due, or who did it and when. */
   lead: string;
+  isOverdue?: boolean;
   /** Missed dates, the briefing or the checklist's progress. */
   status?: string;
   repeats?: string;
@@ -26,6 +29,7 @@ export function useRowFacts(job: Job, here: Here, missed: number, under?: Day): 
   const categoryName = useRow('categories', item.categoryId)?.name;
   const completer = useMember(occurrence.completedBy);
   const briefing = useBriefingStatus(job);
+  const overdue = useStore(useClient().now, (now) => isOverdue(item, occurrence, here.zone, now));
   const { done, total } = useRowsShallow((rows) => {
     const entries = rows.find('checklistEntries', 'itemId', item.id);
     const ticks = rows.find('checklistTicks', 'occurrenceId', occurrence.id);
@@ -46,10 +50,18 @@ export function useRowFacts(job: Job, here: Here, missed: number, under?: Day): 
   const progress = total > 0 && t.items.progressSpoken(done, total);
   return {
     lead,
+    isOverdue: overdue,
     status: news ?? (progress ? t.items.progress(done, total) : undefined),
     repeats: repeat && describeRowRepeat(repeat),
     categoryName,
-    spoken: [lead, news, progress, repeat && describeRepeat(repeat), categoryName]
+    spoken: [
+      lead,
+      overdue && t.items.overdue,
+      news,
+      progress,
+      repeat && describeRepeat(repeat),
+      categoryName,
+    ]
       .filter(Boolean)
       .join(', '),
   };

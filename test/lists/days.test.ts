@@ -86,6 +86,14 @@ describe('Today', () => {
     expect(today().ahead).toEqual(['Lunches', 'Bins', 'Lunches', 'Bins']);
   });
 
+  it('shows a daily repeat again in the days ahead only where a split changed its row', () => {
+    const { add, at, maya, today } = home();
+    const id = add('Lunches', { dueAt: at('2027-01-05', '08:00'), recurrence: 'FREQ=DAILY' });
+    maya.does('items', 'split', { id, newId: randomUUID(), day: '2027-01-07', description: 'Ham' });
+    maya.does('items', 'split', { id, newId: randomUUID(), day: '2027-01-09', title: 'Snacks' });
+    expect(today().ahead).toEqual(['Lunches', 'Snacks']);
+  });
+
   it('moves what was overdue to today once it is done, for that day', () => {
     const { add, at, change, today, here } = home();
     change(add('Invoice', { dueAt: at('2027-01-01', '09:00') }), null, { status: 'done' });

@@ -67,6 +67,7 @@ function JobRow({
   const assignees = useAll('memberships').filter(({ userId }) => item.assigneeIds.includes(userId));
   const { width, fontScale } = useWindowDimensions();
   const cramped = width / fontScale < ROOMY_WIDTH;
+  const maxTitleLines = cramped ? 4 : 2;
   const isPrivate = item.visibility === 'private';
   const category = useRow('categories', item.categoryId);
 
@@ -89,7 +90,7 @@ function JobRow({
       <ListRow
         title={item.title}
         richTitle={words && <Marked text={item.title} words={words} />}
-        titleLines={words || cramped ? undefined : 2}
+        titleLines={words ? undefined : maxTitleLines}
         struck={done}
         stripe={category?.colour ?? colours.border}
         label={label.filter(Boolean).join(', ')}

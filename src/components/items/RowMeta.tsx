@@ -6,11 +6,19 @@ import { space } from '../../theme';
 import { Icon, Text } from '../../ui';
 
 /** The line under a title. The time and the status are never cut; the rest gets the room left. */
-export function RowMeta({ lead, status, repeats, categoryName }: RowFacts): ReactElement {
+export function RowMeta({
+  lead,
+  isOverdue,
+  status,
+  repeats,
+  categoryName,
+}: RowFacts): ReactElement {
   const second = status ?? repeats ?? categoryName;
   return (
     <View style={styles.line}>
-      <Text variant="meta">{second ? `${lead} •` : lead}</Text>
+      <Text variant="meta" tone={isOverdue ? 'alert' : 'secondary'}>
+        {second ? `${lead} •` : lead}
+      </Text>
       {!!second && (
         <Text variant="meta" numberOfLines={status ? undefined : 1} style={!status && styles.rest}>
           {second}

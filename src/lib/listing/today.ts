@@ -1,6 +1,7 @@
 // The three lists of the home tab.
 import { seriesKey } from '@porchnote/core/ids';
 import type { Item } from '@porchnote/core/model';
+import { sameMembers } from '@porchnote/core/ops/merge';
 import type { RowStore } from '@porchnote/core/rowStore';
 import { startOf } from '@porchnote/core/schedule';
 import { addDays, ascending, instantOf } from '@porchnote/core/time';
@@ -46,14 +47,24 @@ function oneRowPerSeries(jobs: Job[]): Listed[] {
   });
 }
 
-function thinned(jobs: Dated[]): Dated[] {
-  const usual = grouped(
+function hasSameRow(a: Dated, b: Dated): boolean {
+  return (
+    a.item.title === b.item.title &&
+    a.time === b.time &&
+    sameMembers(a.item.assigneeIds, b.item.assigneeIds)
+  );
+}
+
+/** Of a frequent series, keeps the moved dates and the first date of each distinct row. */
+function collapseFrequentSeries(jobs: Dated[]): Dated[] {
+  const unmovedBySeries = grouped(
     jobs.filter(({ moved }) => !moved),
-    ({ item }) => item.id,
+    ({ item }) => seriesKey(item),
   );
   return jobs.filter((job) => {
-    const dates = usual.get(job.item.id) ?? [];
-    return job.moved || dates.length <= MOST_DATES_AHEAD || job === dates[0];
+    const dates = unmovedBySeries.get(seriesKey(job.item)) ?? [];
+    if (job.moved || dates.length <= MOST_DATES_AHEAD) return true;
+    return job === dates.find((date) => hasSameRow(date, job));
   });
 }
 
@@ -86,7 +97,7 @@ export function todayListing(rows: RowStore, here: Here, userId?: string): Today
   const groups: TodayListing['groups'] = [
     { key: 'overdue', jobs: oneRowPerSeries(missed) },
     { key: 'today', jobs: [...todays, ...doneLate] },
-    { key: 'ahead', jobs: thinned(week.filter(({ first }) => first > today)) },
+    { key: 'ahead', jobs: collapseFrequentSeries(week.filter(({ first }) => first > today)) },
   ];
   return { groups, undated };
 }
