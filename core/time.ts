@@ -41,6 +41,10 @@ function offsetAt(ms: number, name: string): number {
   return offset === offsetOnUtcDay(zone, index + 1) ? offset : readOffset(zone, ms);
 }
 
+export function getUtcOffsetMs(instant: Instant, zone: string): number {
+  return offsetAt(Date.parse(instant), zone);
+}
+
 export function isTimeZone(name: string): boolean {
   try {
     wallFormat(name);

@@ -7,6 +7,7 @@ import { PeopleFilter } from '../../src/components/calendar/PeopleFilter';
 import { AddButton } from '../../src/components/items/AddButton';
 import { SyncBanner } from '../../src/components/sync/SyncBanner';
 import { useMe, useMembers, useSetting, useToday } from '../../src/hooks';
+import { useZoneLabel } from '../../src/hooks/useHasZoneMismatch';
 import { t } from '../../src/i18n';
 import { formatDay } from '../../src/lib/format/dates';
 import { monthStart } from '../../src/lib/listing/calendar';
@@ -24,6 +25,7 @@ export function CalendarScreen(): ReactElement {
   // Until a day is picked the calendar follows today, also over midnight.
   const [picked, setPicked] = useState<Day | null>(null);
   const day = picked ?? today;
+  const eyebrow = useZoneLabel(formatDay(day, 'year'));
   const [chosenIds, setChosenIds] = useState<readonly string[]>([]);
   const userIds = useMemo(
     () => chosenIds.filter((id) => members.some(({ userId }) => userId === id)),
@@ -37,7 +39,7 @@ export function CalendarScreen(): ReactElement {
 
   return (
     <TabScreen
-      eyebrow={formatDay(day, 'year')}
+      eyebrow={eyebrow}
       title={formatDay(day, 'monthName')}
       testID="calendar"
       scroll={false}

@@ -5,6 +5,7 @@ import { AddButton } from '../../src/components/items/AddButton';
 import { SyncBanner } from '../../src/components/sync/SyncBanner';
 import { TodayList } from '../../src/components/today/TodayList';
 import { useHousehold, useMe, useSetting, useToday } from '../../src/hooks';
+import { useZoneLabel } from '../../src/hooks/useHasZoneMismatch';
 import { t } from '../../src/i18n';
 import { formatDay } from '../../src/lib/format/dates';
 import { Segments, TabScreen } from '../../src/ui';
@@ -16,10 +17,11 @@ const SCOPES = [
 
 export function TodayScreen(): ReactElement {
   const today = useToday();
+  const eyebrow = useZoneLabel(useHousehold().name);
   const [scope, setScope] = useSetting<(typeof SCOPES)[number]['key']>('todayScope', 'everyone');
   return (
     <TabScreen
-      eyebrow={useHousehold().name}
+      eyebrow={eyebrow}
       title={formatDay(today, 'long')}
       testID="today"
       scroll={false}

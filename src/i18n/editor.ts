@@ -20,6 +20,7 @@ export const editor = {
   parts: {
     title: 'the title',
     when: 'when it happens',
+    incompleteFields: 'the unfinished date or time',
     description: 'the description',
     checklist: 'the checklist',
     nextEntry: 'the end of the checklist',
@@ -39,6 +40,7 @@ export const editor = {
     nextDay: (day: string, time: string): string => `Ends the next day: ${day}, ${time}.`,
     zone: (place: string, time: string): string =>
       `Times are your household’s (${place}), where it is now ${time}.`,
+    pastTime: 'This time has already passed today.',
     needsEndTime: 'Choose the time that it ends.',
   },
 
@@ -54,7 +56,7 @@ export const editor = {
     weekdays: 'On these days',
     monthDay: 'Day of the month',
     shortMonths: 'In a shorter month it falls on the last day.',
-    interval: 'Days from one to the next',
+    interval: 'Every how many days',
     upcoming: (days: readonly string[]): string => `${days.join(' · ')} …`,
     needsWeekday: 'Choose at least one day.',
     needsNumber: (most: number): string => `Enter a whole number from 1 to ${most}.`,

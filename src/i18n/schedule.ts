@@ -16,6 +16,7 @@ export const schedule = {
   allDay: 'All day',
   noDate: 'No date',
   dayAndTime: (day: string, time: string): string => `${day}, ${time}`,
+  withZone: (text: string, city: string): string => `${text} • ${city} time`,
   span: (from: string, to: string): string => `${from} to ${to}`,
   list: (words: readonly string[]): string =>
     [words.slice(0, -1).join(', '), ...words.slice(-1)].filter(Boolean).join(' and '),

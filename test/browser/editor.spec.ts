@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expectSynced, save, tap } from './editorSteps';
-import { at, byId, byText, expect, expectAccessible, test } from './fixtures';
+import { at, byId, byText, day, expect, expectAccessible, test } from './fixtures';
 
 test('S2: five fast taps on Save make one item', async ({ family, open }) => {
   const page = await open(family.owner, '/edit');
@@ -17,6 +17,18 @@ test('S2: five fast taps on Save make one item', async ({ family, open }) => {
   await expect(byId(page, 'item')).toBeVisible();
   await expect(byId(page, 'pending')).toHaveCount(0);
   await expectSynced(family.copilot, 'items').toMatchObject([{ title: 'Buy stamps' }]);
+});
+
+test('a partly typed time blocks Save until it is completed', async ({ family, open }) => {
+  const page = await open(family.owner, `/edit?date=${day(1)}`);
+  await byId(page, 'item-title').fill('Dentist');
+  await byId(page, 'item-time').pressSequentially('08');
+  await tap(page, 'item-editor-save');
+  await expect(byId(page, 'item-editor-error')).toContainText('unfinished date or time');
+  await expect(byId(page, 'item-time-error')).toBeVisible();
+  await byId(page, 'item-time').fill('08:30');
+  await save(page);
+  await expectSynced(family.owner, 'items').toMatchObject([{ dueAt: at(1, '08:30') }]);
 });
 
 test('a failed save keeps the checklist and photos, and Retry saves them', async ({

@@ -34,7 +34,7 @@ function FilingRow({ name, options, ...row }: FilingRowProps): ReactElement {
     });
     if (key) setId(key === NONE.key ? null : key);
   }
-  return <ListRow {...row} value={current.label} chevron onPress={pick} />;
+  return <ListRow {...row} meta={current.label} chevron onPress={pick} />;
 }
 
 export function FilingFields(): ReactElement {

@@ -7,9 +7,8 @@ import { Column, ListRow, type IconName } from '../../ui';
 interface FoldProps {
   title: string;
   icon: IconName;
-  /** What is chosen inside: at the end of the row, or as `meta` under the title. */
-  value?: string;
-  meta?: string;
+  /** The current value. It is shown under the title, so that a long one cannot squeeze the title. */
+  meta: string;
   /** Opens it, so that the message inside is seen. */
   invalid?: boolean;
   testID: string;

@@ -20,7 +20,7 @@ export function ReminderFold(): ReactElement {
       title={words.heading}
       icon="bell-outline"
       testID="item-reminders"
-      value={t.schedule.list(chosen.map(t.items.reminder)) || t.editor.none}
+      meta={t.schedule.list(chosen.map(t.items.reminder)) || t.editor.none}
     >
       <Field
         label={words.upTo(LIMITS.reminders)}

@@ -36,7 +36,7 @@ export function RepeatFold(): ReactElement {
       title={words.heading}
       icon="repeat"
       testID="item-repeat"
-      value={repeat ? describeRepeat(repeat) : words.choices[when.repeat]}
+      meta={repeat ? describeRepeat(repeat) : words.choices[when.repeat]}
       invalid={!!error}
     >
       <ChipRow label={words.heading} single>

@@ -1,19 +1,19 @@
-import { addDays, dayOf, timeOf } from '@porchnote/core/time';
+import { addDays } from '@porchnote/core/time';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { useNow } from '../../hooks';
 import { useHere } from '../../hooks/useHere';
 import { t } from '../../i18n';
 import type { ItemForm } from '../../lib/editor/form';
 import { lastDayOf, withDay, withTime } from '../../lib/editor/when';
-import { formatClock, formatDay, formatTime } from '../../lib/format/dates';
-import { cityOf } from '../../lib/timeZones';
+import { formatClock, formatDay } from '../../lib/format/dates';
 import { Caption, Card, Chip, ChipRow, DateField, FieldRow, Section, TimeField } from '../../ui';
 import { Unfolded } from './Fold';
 import { ReminderFold } from './ReminderFold';
 import { RepeatFold } from './RepeatFold';
+import { useIncompleteReporter } from './useIncompleteReporter';
 import { useItemField } from './useItemField';
+import { PastTimeNote, ZoneNote } from './WhenNotes';
 
 const words = t.editor.when;
 
@@ -26,24 +26,12 @@ const SHORTCUTS = [
 /** Where the time starts when "All day" is switched off. */
 const MORNING = '09:00';
 
-/** Says whose clock the times are on, when this device's shows another. */
-function ZoneNote(): ReactElement | null {
-  const { zone } = useHere();
-  const now = useNow();
-  const clockIn = (name: string): string => dayOf(now, name) + timeOf(now, name);
-  if (clockIn(zone) === clockIn(Intl.DateTimeFormat().resolvedOptions().timeZone)) return null;
-  return (
-    <Caption icon="earth" tone="note" testID="item-zone">
-      {words.zone(cityOf(zone), formatTime(now, zone))}
-    </Caption>
-  );
-}
-
 export function WhenFields(): ReactElement {
   const { today } = useHere();
   const [kind] = useItemField('kind');
   const [when, setWhen] = useItemField('when');
   const errors = useFormState<ItemForm>({ name: 'when' }).errors.when;
+  const reportIncomplete = useIncompleteReporter();
   const { day, time, endDay, endTime } = when;
   const hasEnd = kind === 'event' && day !== '';
   const severalDays = hasEnd && endDay !== '';
@@ -55,6 +43,7 @@ export function WhenFields(): ReactElement {
       clearable={!severalDays}
       value={endTime}
       error={errors?.endTime?.message}
+      onIncompleteChange={(isIncomplete) => reportIncomplete('endTime', isIncomplete)}
       onChange={(value) => setWhen({ ...when, endTime: value })}
     />
   );
@@ -85,6 +74,7 @@ export function WhenFields(): ReactElement {
               clearable={false}
               value={day}
               error={errors?.day?.message}
+              onIncompleteChange={(isIncomplete) => reportIncomplete('day', isIncomplete)}
               onChange={(value) => setWhen(withDay(when, value))}
             />
             <TimeField
@@ -92,6 +82,7 @@ export function WhenFields(): ReactElement {
               testID="item-time"
               clearable={false}
               value={time}
+              onIncompleteChange={(isIncomplete) => reportIncomplete('time', isIncomplete)}
               onChange={(value) => setWhen(withTime(when, value, today))}
             />
           </FieldRow>
@@ -104,6 +95,7 @@ export function WhenFields(): ReactElement {
                   clearable={false}
                   value={endDay}
                   error={errors?.endDay?.message}
+                  onIncompleteChange={(isIncomplete) => reportIncomplete('endDay', isIncomplete)}
                   onChange={(value) => setWhen({ ...when, endDay: value })}
                 />
               )}
@@ -134,6 +126,7 @@ export function WhenFields(): ReactElement {
               )}
             </ChipRow>
           )}
+          <PastTimeNote />
           <ZoneNote />
         </Unfolded>
         <RepeatFold />

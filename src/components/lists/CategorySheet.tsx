@@ -77,7 +77,13 @@ export function CategorySheet({ category, onClose }: CategorySheetProps): ReactE
       testID="category-sheet"
       dirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t.common.save} testID="category-save" onPress={submit} />}
+      footer={
+        <Button
+          label={t.common[failure ? 'retry' : 'save']}
+          testID="category-save"
+          onPress={submit}
+        />
+      }
     >
       {!!failure && <Notice tone="alert" text={failure} />}
       <FormField

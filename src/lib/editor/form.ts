@@ -18,6 +18,8 @@ const fields = itemFields
   .omit({ startAt: true, endAt: true, allDay: true, dueAt: true, recurrence: true })
   .extend({
     when: z.custom<When>(),
+    /** The date and time inputs that hold partial text, which never reaches `when`. */
+    incompleteFields: z.array(z.custom<keyof When>()).max(0),
     checklist: z.array(z.custom<Entry>()),
     /** Typed into the add field, and not added yet. */
     nextEntry: z.string(),
@@ -64,6 +66,7 @@ function formWith(item: ItemFields | Item, texts?: Record<BriefingText, string>)
     sharedWithIds,
     reminderOffsets,
     when: NO_DATE,
+    incompleteFields: [],
     checklist: [],
     nextEntry: '',
     care: { contactsNote, routinesNote, emergencyNote },

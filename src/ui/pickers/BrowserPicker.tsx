@@ -1,6 +1,6 @@
 // The browser's own date and time inputs. They report every keystroke, so a half-typed value
 // (no month yet, the year 0020) is held here and never reaches the form.
-import { useId, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useId, useRef, useState, type ReactElement } from 'react';
 
 import { t } from '../../i18n';
 import { useTheme } from '../../theme';
@@ -10,36 +10,69 @@ import { ClearButton, type PickerProps } from './picker';
 
 const FOUR_DIGIT_YEARS = { min: '1000-01-01', max: '9999-12-31' };
 
+/** The state of an input that is not valid yet. */
+interface PartialInput {
+  text: string;
+  /** The `value` prop at the time. A different prop discards the partial input. */
+  baseValue: string;
+  isBlurred: boolean;
+}
+
 export function BrowserPicker(props: PickerProps): ReactElement {
-  const { mode, label, hint, value, onChange, testID } = props;
+  const {
+    mode,
+    label,
+    hint,
+    value,
+    onChange,
+    onIncompleteChange,
+    clearable = true,
+    testID,
+  } = props;
   const { colours, font, size, space } = useTheme();
   const id = useId();
+  const input = useRef<HTMLInputElement>(null);
   const [focused, setFocused] = useState(false);
-  const [halfTyped, setHalfTyped] = useState<string>();
-  const [abandonedAt, setAbandonedAt] = useState<string>();
-  const words = { hint, error: abandonedAt === value ? t.common.unfinished[mode] : props.error };
+  const [partial, setPartial] = useState<PartialInput>();
+  if (partial && partial.baseValue !== value) setPartial(undefined);
+  const isIncomplete = partial?.isBlurred ?? false;
+  const words = { hint, error: isIncomplete ? t.common.unfinished[mode] : props.error };
+
+  const reportIncomplete = useEffectEvent((flag: boolean) => onIncompleteChange?.(flag));
+  useEffect(() => {
+    if (!isIncomplete) return;
+    reportIncomplete(true);
+    return () => reportIncomplete(false);
+  }, [isIncomplete]);
+
+  function readInput(target: HTMLInputElement, isBlurred: boolean): void {
+    const { valid } = target.validity;
+    setPartial(valid ? undefined : { text: target.value, baseValue: value, isBlurred });
+    if (valid && target.value !== value) onChange(target.value);
+  }
+
+  function discardPartial(): void {
+    // A partial input reads as '', so React would see no difference from an empty `value`.
+    if (input.current) input.current.value = value;
+    setPartial(undefined);
+  }
 
   return (
     <Field {...words} label={label} testID={testID} inputId={id}>
       <FieldBox focused={focused} invalid={!!words.error}>
         <input
+          ref={input}
           type={mode}
           data-testid={testID}
           {...tiedToField(id, words)}
           {...(mode === 'date' && FOUR_DIGIT_YEARS)}
-          value={halfTyped ?? value}
+          value={partial?.text ?? value}
           onFocus={() => setFocused(true)}
-          onChange={({ target }) => {
-            setAbandonedAt(undefined);
-            setHalfTyped(target.validity.valid ? undefined : target.value);
-            if (target.validity.valid) onChange(target.value);
-          }}
+          onChange={({ target }) => readInput(target, isIncomplete)}
+          // Typing into an empty input, or deleting its last part, fires no change event.
           onBlur={({ target }) => {
             setFocused(false);
-            setHalfTyped(undefined);
-            setAbandonedAt(target.validity.valid ? undefined : value);
-            // Deleting the last of the parts sends no change.
-            if (target.validity.valid && target.value !== value) onChange(target.value);
+            readInput(target, true);
           }}
           style={{
             ...font.regular,
@@ -54,7 +87,11 @@ export function BrowserPicker(props: PickerProps): ReactElement {
             color: value || focused ? colours.text : colours.secondary,
           }}
         />
-        <ClearButton {...props} />
+        {isIncomplete ? (
+          <ClearButton {...props} onPress={discardPartial} />
+        ) : (
+          clearable && !!value && <ClearButton {...props} onPress={() => onChange('')} />
+        )}
       </FieldBox>
     </Field>
   );

@@ -20,7 +20,7 @@ const FORMATS = {
 } as const;
 
 export function PhonePicker(props: PickerProps): ReactElement {
-  const { mode, label, hint, error, value, onChange, testID } = props;
+  const { mode, label, hint, error, value, onChange, clearable = true, testID } = props;
   const { colours, scheme } = useTheme();
   const [draft, setDraft] = useState<Date>();
   const shown = value
@@ -60,9 +60,11 @@ export function PhonePicker(props: PickerProps): ReactElement {
             size={20}
             tone="secondary"
           />
-          <Text tone={value ? 'text' : 'secondary'}>{shown}</Text>
+          <Text tone={value ? 'text' : 'secondary'} style={styles.value}>
+            {shown}
+          </Text>
         </Touchable>
-        <ClearButton {...props} />
+        {clearable && !!value && <ClearButton {...props} onPress={() => onChange('')} />}
       </FieldBox>
       {draft && (
         <Sheet
@@ -98,5 +100,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.md,
   },
+  value: { flexShrink: 1 },
   picker: { alignSelf: 'center' },
 });

@@ -11,6 +11,8 @@ export interface WhenFieldProps extends FieldWords {
   onChange: (value: string) => void;
   /** Whether a button empties the field. It does unless this is false. */
   clearable?: boolean;
+  /** Browser only: called when the input starts or stops holding a partial value after a blur. */
+  onIncompleteChange?: (isIncomplete: boolean) => void;
 }
 
 export interface PickerProps extends WhenFieldProps {
@@ -19,12 +21,9 @@ export interface PickerProps extends WhenFieldProps {
 
 export function ClearButton({
   label,
-  value,
-  onChange,
-  clearable = true,
   testID,
-}: WhenFieldProps): ReactElement | null {
-  if (!clearable || !value) return null;
+  onPress,
+}: FieldWords & { onPress: () => void }): ReactElement {
   return (
     <IconButton
       icon="close-circle"
@@ -32,7 +31,7 @@ export function ClearButton({
       tone="secondary"
       label={t.common.clearField(label)}
       testID={`${testID}-clear`}
-      onPress={() => onChange('')}
+      onPress={onPress}
     />
   );
 }
