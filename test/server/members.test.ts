@@ -77,6 +77,16 @@ test('a copilot invites only helpers, and a helper nobody', async () => {
   ]).toEqual([200, 403, 403]);
 });
 
+test('inviting an active member is rejected', async () => {
+  const { householdId, owner, helper } = await createFamily(server);
+  const reply = await owner.call('POST', '/invites', {
+    householdId,
+    email: helper.email,
+    role: 'copilot',
+  });
+  expect(reply).toMatchObject({ status: 422, body: { error: { code: 'already_member' } } });
+});
+
 test('a removed member loses access at once, and starts afresh on rejoining', async () => {
   const { householdId, owner, copilot, helper } = await createFamily(server);
   const { cursor } = await helper.sync();

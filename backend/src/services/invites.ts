@@ -11,6 +11,7 @@ import { addMs, DAY_MS } from '@porchnote/core/time';
 import { householdOfRow } from '../repos/households';
 import { findInviteByToken, saveInviteToken, type InviteRef } from '../repos/invites';
 import { queueMail } from '../repos/mailQueue';
+import { findAccount } from '../repos/users';
 import { accountOf, profileOf } from './accounts/user';
 import type { Deps } from './deps';
 import { Failure, notFound } from './failure';
@@ -44,6 +45,12 @@ function requireInviter(tx: Transaction, role: Invite['role']): void {
   if (!canInvite(tx.actor, role)) throw forbidden('Only the owner can invite a copilot.');
 }
 
+/** A member cannot accept an invite, and its token would readmit them after a removal. */
+function rejectActiveMember(tx: Transaction, inviteeId: string): void {
+  if (tx.member(inviteeId)?.status !== 'active') return;
+  throw new Failure(422, 'already_member', 'They’re already in this household.');
+}
+
 function previewOf(tx: Transaction, { role, status, email, invitedBy }: Invite): InvitePreview {
   const invitedByName = tx.member(invitedBy)?.displayName ?? '';
   const { householdId, name: householdName } = tx.household;
@@ -72,11 +79,15 @@ function offer(tx: Transaction, draft: Draft): Invite {
 export class InviteService {
   constructor(private readonly deps: Deps) {}
 
-  create(userId: string, { householdId, email, role }: InviteRequest): Promise<Invite> {
+  async create(userId: string, { householdId, email, role }: InviteRequest): Promise<Invite> {
     const id = randomUUID();
-    return this.send({ householdId, userId }, (tx) =>
-      offer(tx, { id, email, role, createdAt: tx.at }),
-    );
+    const invitee = await findAccount(this.deps.db, 'email', email);
+    return this.send({ householdId, userId }, (tx) => {
+      // `offer` runs first, so that its permission check precedes the membership check.
+      const invite = offer(tx, { id, email, role, createdAt: tx.at });
+      if (invitee) rejectActiveMember(tx, invitee.id);
+      return invite;
+    });
   }
 
   async resend(userId: string, id: string): Promise<Invite> {

@@ -31,7 +31,9 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
     defaultValues: { email: '', role: 'helper' as const },
   });
   const { field: role } = useController({ control: form.control, name: 'role' });
-  const submission = useSubmit(form, (request) => invite(request).then(onClose));
+  const submission = useSubmit(form, (request) => invite(request).then(onClose), {
+    already_member: 'email',
+  });
   const hints = [t.members.roleHints[role.value], !canInvite(me, 'copilot') && words.ownerOnly];
 
   return (
