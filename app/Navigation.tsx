@@ -11,6 +11,7 @@ import { linkingFor, screensFor } from './links';
 import { RootStack } from './RootStack';
 import { rootNavigation, type StackParams } from './routes';
 import { useAlerts } from './useAlerts';
+import { useDialogDismissal } from './useDialogDismissal';
 import { usePhotoRecovery } from './usePhotoRecovery';
 
 const LINKING = { signedIn: linkingFor(true), signedOut: linkingFor(false) };
@@ -71,6 +72,7 @@ export function Navigation(): ReactElement {
     }
   }, [signedIn, hasHousehold]);
   useEffect(align, [align]);
+  useDialogDismissal(ready);
   useAlerts(ready && signedIn);
   usePhotoRecovery(ready && signedIn);
 

@@ -23,7 +23,7 @@ function open(session: Session, { opens, householdId }: LocalNotification): void
   if (!session.replica(householdId)) return;
   if (opens.screen === 'Today') {
     rootNavigation.dispatch(StackActions.popTo('Tabs', { screen: 'Today' }));
-    // An editor with changes stays up to ask, and another household would empty it.
+    // An editor with unsaved changes blocks the pop, and its household must stay current.
     if (rootNavigation.getRootState()?.routes.length === 1) session.switchHousehold(householdId);
     return;
   }

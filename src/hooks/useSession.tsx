@@ -9,7 +9,8 @@ import type { Replica } from '../lib/sync/replica';
 
 const ClientContext = createContext<Client | null>(null);
 const SessionContext = createContext<Session | null>(null);
-const ReplicaContext = createContext<Replica | undefined>(undefined);
+/** The current household's replica, unless a screen overrides it with its own. */
+export const ReplicaContext = createContext<Replica | undefined>(undefined);
 
 const signedOut = createStore<Partial<SessionState>>(() => ({}));
 

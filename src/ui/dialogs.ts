@@ -57,6 +57,17 @@ function ask(content: Question['content']): Promise<string | null> {
   });
 }
 
+/** Calls `listener` whenever a dialog is queued. Returns the unsubscribe function. */
+export function onDialogOpen(listener: () => void): () => void {
+  return useQuestions.subscribe((state, previous) => {
+    if (state.queue.length > previous.queue.length) listener();
+  });
+}
+
+export function cancelDialogs(): void {
+  for (const question of useQuestions.getState().queue) question.answer(null);
+}
+
 export async function confirm(confirmation: Confirmation): Promise<boolean> {
   return (await ask(confirmation)) === CONFIRMED;
 }

@@ -4,7 +4,14 @@ export { Badge } from './Badge';
 export { Button, type Action } from './Button';
 export { Card, CardButton, CardSlice, type CardTone } from './Card';
 export { Chip, ChipRow } from './Chip';
-export { choose, confirm, confirmDiscard, type ChoiceOption } from './dialogs';
+export {
+  cancelDialogs,
+  choose,
+  confirm,
+  confirmDiscard,
+  onDialogOpen,
+  type ChoiceOption,
+} from './dialogs';
 export { Divider } from './Divider';
 export { EditorFrame } from './EditorFrame';
 export { EmptyState, Loading } from './EmptyState';
@@ -13,6 +20,7 @@ export { CredentialsForm, FieldRow } from './FormLayout';
 export { Icon, iconNamed, type IconName } from './Icon';
 export { Fab, IconButton } from './IconButton';
 export { Input } from './Input';
+export { useKeyboardHeight } from './keyboard';
 export { Column, listPadding, Row } from './Layout';
 export { ListRow, type ListRowProps } from './ListRow';
 export { Logo } from './Logo';

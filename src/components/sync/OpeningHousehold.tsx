@@ -1,4 +1,5 @@
 // Stands in for a screen until its household is on the device.
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { showFailure, useOnline, useReplica, useSession, useUser } from '../../hooks';
@@ -8,6 +9,7 @@ import { EmptyState, Loading, Screen } from '../../ui';
 const words = t.sync.opening;
 
 export function OpeningHousehold(): ReactElement {
+  const navigation = useNavigation();
   const session = useSession();
   const { id } = useReplica();
   const { households } = useUser();
@@ -22,7 +24,10 @@ export function OpeningHousehold(): ReactElement {
     .map((other) => ({
       label: words.switchTo(other.name),
       testID: `opening-${other.id}`,
-      onPress: () => session.switchHousehold(other.id),
+      onPress: () => {
+        navigation.dispatch(StackActions.popTo('Tabs'));
+        session.switchHousehold(other.id);
+      },
     }));
   return (
     <Screen testID="opening">
