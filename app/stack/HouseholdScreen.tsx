@@ -32,7 +32,7 @@ export function HouseholdScreen(): ReactElement {
   };
 
   return (
-    <Screen title={t.settings.householdDetails} testID="household" banner={<SyncBanner />}>
+    <Screen title={t.sync.pages.Household} testID="household" banner={<SyncBanner />}>
       <Card rows>
         <ListRow
           icon="home-outline"

@@ -78,12 +78,7 @@ export function SettingsScreen(): ReactElement {
           )}
           {manages && <LinkRow to="Categories" icon="tag-outline" />}
           {manages && <LinkRow to="Templates" icon="clipboard-list-outline" />}
-          <LinkRow
-            to="Household"
-            icon="home-outline"
-            title={words.householdDetails}
-            meta={words.householdHint}
-          />
+          <LinkRow to="Household" icon="home-outline" meta={words.householdHint} />
         </Card>
       </Section>
       <HouseholdSwitcher />

@@ -43,7 +43,7 @@ export function useAccountExits(): Record<'signOut' | 'deleteAccount', () => Pro
       message: words.ownerMessage,
       options: [
         { key: 'Members', label: words.handOver, icon: 'key-outline' },
-        { key: 'Household', label: t.settings.householdDetails, icon: 'home-outline' },
+        { key: 'Household', label: t.sync.pages.Household, icon: 'home-outline' },
       ],
     });
     if (!screen) return;

@@ -60,6 +60,7 @@ export const sync = {
 
   pages: {
     SignIn: 'Sign in',
+    SignInCode: 'Check your e-mail',
     Setup: 'Set up your household',
     AcceptInvite: 'Your invitation',
     Today: 'Today',
@@ -81,7 +82,7 @@ export const sync = {
     Profile: 'Profile',
     Password: 'Password',
     Notifications: 'Notifications',
-    Household: 'Household',
+    Household: 'Household settings',
     Unsent: 'Couldn’t be sent',
   },
 };

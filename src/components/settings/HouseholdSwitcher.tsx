@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
-import { useReplica, useSession, useUser } from '../../hooks';
+import { useReplica, useSession } from '../../hooks';
 import { t } from '../../i18n';
+import { formatHouseholdName } from '../../lib/format/households';
 import { Card, ListRow, Section, showToast } from '../../ui';
 
 const words = t.settings;
@@ -11,7 +13,11 @@ export function HouseholdSwitcher(): ReactElement {
   const navigation = useNavigation();
   const session = useSession();
   const currentId = useReplica().id;
-  const { households } = useUser();
+  const state = useStore(session.store);
+  const households = state.user.households.map((household) => ({
+    ...household,
+    name: formatHouseholdName(state, household.id),
+  }));
   const show = (id: string, name: string): void => {
     session.switchHousehold(id);
     showToast({ text: words.switched(name), key: 'household' });

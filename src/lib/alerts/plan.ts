@@ -13,8 +13,8 @@ export interface Scene {
   household: Household;
   me: Membership;
   prefs: Prefs;
-  /** The person is in other households too. */
-  oneOfSeveral: boolean;
+  /** Names the household in notifications. Null if the user has only one. */
+  householdLabel: string | null;
   now: Instant;
 }
 

@@ -30,8 +30,8 @@ function describeWhen({ household }: Scene, job: Job, at: Instant, under?: Day):
   return describeTiming(timing, { zone, today: dayOf(at, zone) }, under);
 }
 
-function withHousehold({ household, oneOfSeveral }: Scene, text: string): string {
-  return oneOfSeveral ? t.alerts.inHousehold(text, household.name) : text;
+function withHousehold({ householdLabel }: Scene, text: string): string {
+  return householdLabel ? t.alerts.inHousehold(text, householdLabel) : text;
 }
 
 function wantedReminder(scene: Scene, reminder: Reminder): Wanted | null {

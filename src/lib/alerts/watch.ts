@@ -4,6 +4,7 @@ import { earlier, toInstant } from '@porchnote/core/time';
 
 import type { Session } from '../../auth/session';
 import type { Stop } from '../../ports/device';
+import { formatHouseholdName } from '../format/households';
 import type { Pulled } from '../sync/context';
 import type { Replica } from '../sync/replica';
 import { Agenda } from './agenda';
@@ -41,8 +42,9 @@ export class HouseholdWatch {
     const household = rows.get('households', id);
     const me = rows.all('memberships').find(({ userId }) => userId === user.id);
     if (!household || !me || !store.getState().firstSyncDone) return null;
-    const oneOfSeveral = user.households.length > 1;
-    return { rows, household, me, prefs: user.prefs, oneOfSeveral, now };
+    const householdLabel =
+      user.households.length > 1 ? formatHouseholdName(this.session.store.getState(), id) : null;
+    return { rows, household, me, prefs: user.prefs, householdLabel, now };
   }
 
   /** The digests, and reminders until `most` lie ahead. */

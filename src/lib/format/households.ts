@@ -1,0 +1,15 @@
+import type { SessionState } from '../../auth/session';
+import { t } from '../../i18n';
+import { foldText } from '../search/fold';
+
+/** The household's name, followed by its owner's if the user has another household of that name. */
+export function formatHouseholdName({ user, replicas }: SessionState, householdId: string): string {
+  const name = user.households.find(({ id }) => id === householdId)?.name ?? '';
+  const isAmbiguous = user.households.some(
+    (other) => other.id !== householdId && foldText(other.name) === foldText(name),
+  );
+  if (!isAmbiguous) return name;
+  const members = replicas.find(({ id }) => id === householdId)?.rows.all('memberships');
+  const owner = members?.find(({ role }) => role === 'owner');
+  return owner ? t.settings.householdWithOwner(name, owner.displayName) : name;
+}
