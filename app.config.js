@@ -68,6 +68,8 @@ module.exports = ({ projectRoot }) => ({
     allowBackup: false,
     // Without it, Android delivers reminders late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    // Expo's manifest template requests it, but the app never draws over other apps.
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     ...links.android,
   },
   web: { output: 'single', favicon: asset(projectRoot, 'favicon'), lang: 'en', themeColor: GREEN },
@@ -84,7 +86,8 @@ module.exports = ({ projectRoot }) => ({
         microphonePermission: false,
       },
     ],
-    'expo-localization',
+    // The app is English only, so a right-to-left device locale must not mirror its layout.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: asset(projectRoot, 'notification-icon'), color: GREEN }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [

@@ -19,7 +19,18 @@ const ICONS = {
   expired: 'timer-sand-complete',
 } as const;
 
-function Invitation({ route, navigation }: ScreenProps<'AcceptInvite'>): ReactElement {
+function renderScreen(content: ReactElement): ReactElement {
+  return (
+    <Screen title={t.sync.pages.AcceptInvite} testID="invitation">
+      {content}
+    </Screen>
+  );
+}
+
+export function AcceptInviteScreen({
+  route,
+  navigation,
+}: ScreenProps<'AcceptInvite'>): ReactElement {
   const { token } = route.params;
   const session = useOptionalSession();
   const user = useOptionalUser();
@@ -36,39 +47,42 @@ function Invitation({ route, navigation }: ScreenProps<'AcceptInvite'>): ReactEl
   };
 
   if (isRefusal(error)) {
-    return (
+    return renderScreen(
       <EmptyState
         icon="link-variant-off"
         title={words.unknownTitle}
         text={words.unknownText}
         actions={[onward]}
         testID="invitation-unknown"
-      />
+      />,
     );
   }
   if (error) {
-    return (
+    return renderScreen(
       <EmptyState
         icon="cloud-off-outline"
         title={words.failedTitle}
         text={errorMessage(error)}
         actions={[{ label: t.common.retry, testID: 'invitation-retry', onPress: reload }]}
         testID="invitation-failed"
-      />
+      />,
     );
   }
-  if (!invite) return <Loading text={words.loading} />;
+  if (!invite) return renderScreen(<Loading text={words.loading} />);
 
   const closure = closureOf(invite, user);
-  return closure ? (
-    <EmptyState
-      icon={ICONS[closure.reason]}
-      title={closure.title}
-      text={closure.text}
-      actions={[onward]}
-      testID={`invitation-${closure.reason}`}
-    />
-  ) : (
+  if (closure) {
+    return renderScreen(
+      <EmptyState
+        icon={ICONS[closure.reason]}
+        title={closure.title}
+        text={closure.text}
+        actions={[onward]}
+        testID={`invitation-${closure.reason}`}
+      />,
+    );
+  }
+  return (
     <InviteOffer
       token={token}
       invite={invite}
@@ -76,13 +90,5 @@ function Invitation({ route, navigation }: ScreenProps<'AcceptInvite'>): ReactEl
       onJoined={leave}
       onChanged={reload}
     />
-  );
-}
-
-export function AcceptInviteScreen(props: ScreenProps<'AcceptInvite'>): ReactElement {
-  return (
-    <Screen title={t.sync.pages.AcceptInvite} testID="invitation">
-      <Invitation {...props} />
-    </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { InviteList } from '../../src/components/members/InviteList';
 import { InviteSheet } from '../../src/components/members/InviteSheet';
 import { MemberList } from '../../src/components/members/MemberList';
 import { SyncBanner } from '../../src/components/sync/SyncBanner';
-import { useMe, useMembers, useOnline } from '../../src/hooks';
+import { useAll, useMe, useMembers, useOnline } from '../../src/hooks';
 import { t } from '../../src/i18n';
 import { Button, Card, ListRow, Notice, Screen, Section } from '../../src/ui';
 
@@ -15,6 +15,7 @@ const words = t.members;
 export function MembersScreen(): ReactElement {
   const manages = isManager(useMe());
   const alone = useMembers().length === 1;
+  const hasPendingInvite = useAll('invites').some(({ status }) => status === 'pending');
   const online = useOnline();
   const [inviting, setInviting] = useState(false);
   return (
@@ -39,7 +40,7 @@ export function MembersScreen(): ReactElement {
       )}
       <MemberList />
       <InviteList />
-      {alone && (
+      {alone && !hasPendingInvite && (
         <Notice icon="account-group-outline" title={words.aloneTitle} text={words.aloneText} />
       )}
       <Section title={words.aboutRoles}>

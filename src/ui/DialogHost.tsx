@@ -114,7 +114,7 @@ const useStyles = makeStyles(({ colours, font, radius, size, space, type }) => (
     borderRadius: radius.xl,
     backgroundColor: colours.card,
   },
-  title: { ...type.header, ...font.bold, marginBottom: space.sm },
+  title: { ...type.header, ...font.bold, marginTop: space.xl, marginBottom: space.sm },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',

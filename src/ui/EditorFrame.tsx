@@ -75,7 +75,14 @@ export function EditorFrame({
             onPress={() => navigation.goBack()}
             style={styles.button}
           />
-          <Text variant="header" heading={1} centred numberOfLines={1} style={layout.fill}>
+          <Text
+            variant="header"
+            heading={1}
+            centred
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+            style={layout.fill}
+          >
             {title}
           </Text>
           <IconButton

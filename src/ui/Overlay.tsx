@@ -57,6 +57,8 @@ export function Overlay(props: OverlayProps): ReactElement {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // The iPhone default is portrait only, which would rotate an app that is in landscape.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={props.label}
       aria-hidden={props.covered}
       onRequestClose={props.onClose}

@@ -45,6 +45,7 @@ export function Screen({ title, actions, onBack, ...frame }: ScreenProps): React
           variant="header"
           heading={1}
           numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
           style={[styles.title, !back && styles.titleAlone]}
         >
           {title}

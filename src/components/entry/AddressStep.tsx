@@ -10,7 +10,17 @@ import { useStore } from 'zustand';
 import { useClient } from '../../hooks';
 import { useSubmit, useTask } from '../../hooks/useTask';
 import { t } from '../../i18n';
-import { Button, Card, CredentialsForm, FormField, Notice, Row, Screen, Text } from '../../ui';
+import {
+  Button,
+  Card,
+  CredentialsForm,
+  FormField,
+  Notice,
+  Row,
+  Screen,
+  Text,
+  useKeyboardHeight,
+} from '../../ui';
 import type { SentCode } from './CodeStep';
 import { INPUTS, onEnter } from './inputs';
 import { Doorway, PorchnotePorch } from './Porch';
@@ -41,6 +51,7 @@ export function AddressStep({
   const client = useClient();
   const expiredEmail = useStore(client.store, (state) => state.expiredEmail);
   const [withPassword, setWithPassword] = useState(false);
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   const form = useForm({
     resolver: zodResolver(withPassword ? forPassword : forCode),
     defaultValues: { email: '', password: '' },
@@ -70,7 +81,8 @@ export function AddressStep({
   return (
     <Screen testID="sign-in">
       <Doorway>
-        <PorchnotePorch />
+        {/* Hidden so that the submit button fits above the keyboard. */}
+        {!isKeyboardOpen && <PorchnotePorch />}
         {!!expiredEmail && <Notice text={t.sync.sessionEnded} testID="session-ended" />}
         <Card>
           <Text variant="header" heading={2}>

@@ -6,7 +6,7 @@ import { useClient, useOptionalUser } from '../../hooks';
 import { useTask } from '../../hooks/useTask';
 import { t } from '../../i18n';
 import { isRefusal } from '../../lib/errors';
-import { Button, Card, Column, confirm, Icon, Row, showToast, Text } from '../../ui';
+import { Button, Card, Column, confirm, Icon, Row, Screen, showToast, Text } from '../../ui';
 import { Doorway, Porch } from './Porch';
 
 const words = t.entry.invite;
@@ -58,34 +58,8 @@ export function InviteOffer({
   const aside = signedIn
     ? user.email !== invite.email && words.otherAddress(invite.email, user.email)
     : words.newHere;
-  return (
+  const buttons = (
     <Doorway>
-      <Porch>
-        <Text tone="onPrimaryCardSoft" centred>
-          {words.from(invite.invitedByName)}
-        </Text>
-        <Text variant="title" tone="onPrimaryCard" heading={2} centred>
-          {invite.householdName}
-        </Text>
-      </Porch>
-      <Card>
-        <Text variant="header" heading={2}>
-          {words.as[invite.role]}
-        </Text>
-        {words.means[invite.role].map((line) => (
-          <Row key={line} align="flex-start">
-            <Icon name="check" size={20} tone="done" />
-            <Column fill>
-              <Text>{line}</Text>
-            </Column>
-          </Row>
-        ))}
-      </Card>
-      {!!aside && (
-        <Text variant="meta" centred>
-          {aside}
-        </Text>
-      )}
       <Column gap="xs">
         {signedIn ? (
           <Button label={words.accept} testID="invitation-accept" loading={busy} onPress={accept} />
@@ -100,5 +74,38 @@ export function InviteOffer({
         />
       </Column>
     </Doorway>
+  );
+  return (
+    <Screen title={t.sync.pages.AcceptInvite} testID="invitation" footer={buttons}>
+      {' '}
+      <Doorway>
+        <Porch>
+          <Text tone="onPrimaryCardSoft" centred>
+            {words.from(invite.invitedByName)}
+          </Text>
+          <Text variant="title" tone="onPrimaryCard" heading={2} centred>
+            {invite.householdName}
+          </Text>
+        </Porch>
+        <Card>
+          <Text variant="header" heading={2}>
+            {words.as[invite.role]}
+          </Text>
+          {words.means[invite.role].map((line) => (
+            <Row key={line} align="flex-start">
+              <Icon name="check" size={20} tone="done" />
+              <Column fill>
+                <Text>{line}</Text>
+              </Column>
+            </Row>
+          ))}
+        </Card>
+        {!!aside && (
+          <Text variant="meta" centred>
+            {aside}
+          </Text>
+        )}
+      </Doorway>
+    </Screen>
   );
 }

@@ -25,7 +25,11 @@ export function MemberAvatars({ userIds }: { userIds: readonly string[] }): Reac
   const all = useAll('memberships');
   // As text, so that a new list of the same people costs nothing.
   const wanted = userIds.join();
-  const members = useMemo(() => all.filter(({ userId }) => wanted.includes(userId)), [all, wanted]);
+  // `colour` follows the join order, whereas the order of `all` changes with each sync.
+  const members = useMemo(
+    () => all.filter(({ userId }) => wanted.includes(userId)).sort((a, b) => a.colour - b.colour),
+    [all, wanted],
+  );
   const uris = usePhotoUris(useMemo(() => members.map(portraitOf), [members]));
   return <AvatarStack people={members.map((member, index) => personOf(member, uris[index]))} />;
 }
