@@ -29,7 +29,7 @@ const config: LinkingOptions<StackParams>['config'] = {
     },
     Folder: 'lists/:folderId',
     Categories: 'categories',
-    Templates: 'templates',
+    Templates: { path: 'templates', parse: { date: checked(day) } },
     Item: { path: 'item/:itemId', parse: onDay },
     ItemEditor: {
       path: 'edit/:itemId?',

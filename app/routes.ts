@@ -13,7 +13,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Folder: { folderId: string };
   Categories: undefined;
-  Templates: undefined;
+  /** Presets for the items made from templates. Bulk adding ignores `date`. */
+  Templates: { folderId?: string; date?: Day } | undefined;
   /** `write` puts the cursor in the composer. */
   Item: { itemId: string; day?: Day; noteId?: string; write?: boolean };
   ItemEditor:

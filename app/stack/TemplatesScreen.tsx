@@ -6,16 +6,17 @@ import { SyncBanner } from '../../src/components/sync/SyncBanner';
 import { AddPicked } from '../../src/components/templates/AddPicked';
 import { StageFilter } from '../../src/components/templates/StageFilter';
 import { TemplateList } from '../../src/components/templates/TemplateList';
-import { useMe, useRows } from '../../src/hooks';
+import { useMe, useRow, useRows } from '../../src/hooks';
 import { useTemplatePicks } from '../../src/hooks/useTemplatePicks';
 import { t } from '../../src/i18n';
 import type { Stage } from '../../src/lib/editor/templates';
 import { Button, Screen } from '../../src/ui';
 import type { ScreenProps } from '../routes';
 
-export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): ReactElement {
+export function TemplatesScreen({ route, navigation }: ScreenProps<'Templates'>): ReactElement {
   const title = t.sync.pages.Templates;
   const me = useMe();
+  const folderId = useRow('folders', route.params?.folderId)?.id;
   const { picked, clear } = useTemplatePicks();
   const [stage, setStage] = useState<Stage | null>(null);
   const isEmpty = useRows((rows) => rows.all('items').length === 0);
@@ -24,6 +25,11 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): React
   function moveOn(): void {
     clear();
     navigation.goBack();
+  }
+
+  function showAddedItems(): void {
+    if (folderId) navigation.popTo('Folder', { folderId });
+    else navigation.popTo('Tabs', { screen: 'Lists' });
   }
 
   if (!isManager(me)) return <NothingToEdit title={title} />;
@@ -43,11 +49,7 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): React
           />
         )
       }
-      footer={
-        picked.length > 0 && (
-          <AddPicked onAdded={() => navigation.popTo('Tabs', { screen: 'Lists' })} />
-        )
-      }
+      footer={picked.length > 0 && <AddPicked folderId={folderId} onAdded={showAddedItems} />}
     >
       <StageFilter value={stage} onChange={setStage} />
       <TemplateList stage={stage} />

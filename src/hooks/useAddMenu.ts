@@ -8,7 +8,6 @@ import { choose } from '../ui';
 export interface NewItemPlace {
   date?: Day;
   folderId?: string;
-  categoryId?: string;
 }
 
 export function useAddMenu(title: string, place: NewItemPlace): () => Promise<void> {
@@ -30,6 +29,6 @@ export function useAddMenu(title: string, place: NewItemPlace): () => Promise<vo
     });
     if (choice === 'item') navigation.navigate('ItemEditor', place);
     if (choice === 'event') navigation.navigate('ItemEditor', { ...place, kind: 'event' });
-    if (choice === 'templates') navigation.navigate('Templates');
+    if (choice === 'templates') navigation.navigate('Templates', place);
   };
 }

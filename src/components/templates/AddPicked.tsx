@@ -9,8 +9,13 @@ import { creationChanges } from '../../lib/editor/changes';
 import { templateForm, TEMPLATES } from '../../lib/editor/templates';
 import { Button, Column, Row, showToast } from '../../ui';
 
+interface AddPickedProps {
+  folderId?: string;
+  onAdded: () => void;
+}
+
 /** Adds every ticked template as an item with no date. */
-export function AddPicked({ onAdded }: { onAdded: () => void }): ReactElement {
+export function AddPicked({ folderId, onAdded }: AddPickedProps): ReactElement {
   const { rows } = useReplica();
   const { zone } = useHere();
   const trySend = useTrySend();
@@ -31,7 +36,11 @@ export function AddPicked({ onAdded }: { onAdded: () => void }): ReactElement {
     const categories = rows.all('categories');
     const added = await trySend(
       items.flatMap(({ id, template }) =>
-        creationChanges(id, templateForm(template, categories), zone),
+        creationChanges(
+          id,
+          { ...templateForm(template, categories), folderId: folderId ?? null },
+          zone,
+        ),
       ),
     );
     setBusy(false);
