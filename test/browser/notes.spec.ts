@@ -225,3 +225,17 @@ test('a helper who is unassigned while typing can copy the draft', async ({
   await byId(page, 'note-copy-draft').click();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('They only had half');
 });
+
+test('typing continues after a mention inserted in the middle of the text', async ({
+  family: { owner },
+  open,
+}) => {
+  const page = await open(owner, `/item/${await owner.insert('items', { title: 'Party' })}`);
+  const input = byId(page, 'note-input');
+  await input.fill(' bring cake');
+  await input.press('Home');
+  await page.keyboard.type('@d');
+  await byId(page, 'mention-option').click();
+  await page.keyboard.type('please ');
+  await expect(input).toHaveValue('@Dan please bring cake');
+});

@@ -37,6 +37,8 @@ export function Composer({ job, inputRef, onSending }: ComposerProps): ReactElem
   const { text, photos, left, audience, problem, editing } = draft;
   const resizing = useStore(useSessionPhotos().preparing) > 0;
   const [cursor, setCursor] = useState(0);
+  // Controlled only from the insertion of a mention until the next input event.
+  const [selection, setSelection] = useState<{ start: number; end: number }>();
   const suggestions = suggestMentions(text, cursor, audience);
   useAnnouncement(problem);
 
@@ -69,6 +71,7 @@ export function Composer({ job, inputRef, onSending }: ComposerProps): ReactElem
               onPress={() => {
                 draft.setText(result.text);
                 setCursor(result.cursor);
+                setSelection({ start: result.cursor, end: result.cursor });
                 inputRef.current?.focus();
               }}
             />
@@ -107,8 +110,15 @@ export function Composer({ job, inputRef, onSending }: ComposerProps): ReactElem
             label={editing ? words.editLabel : t.notes.add}
             testID="note-input"
             value={text}
-            onChangeText={draft.setText}
-            onSelectionChange={({ nativeEvent }) => setCursor(nativeEvent.selection.end)}
+            selection={selection}
+            onChangeText={(nextText) => {
+              setSelection(undefined);
+              draft.setText(nextText);
+            }}
+            onSelectionChange={({ nativeEvent }) => {
+              setSelection(undefined);
+              setCursor(nativeEvent.selection.end);
+            }}
             onKeyPress={(event) => isSendKey(event) && submit()}
           />
         </Column>

@@ -55,3 +55,7 @@ test('suggestions complete the word at the cursor and leave the rest', () => {
   expect(texts('maya@sa')).toEqual([]);
   expect(texts('@Sam Lee ')).toEqual([]);
 });
+
+test('the start of a surname narrows the suggestions to one namesake', () => {
+  expect(suggestMentions('@Dan O', 6, people).map(({ text }) => text)).toEqual(['@Dan Ortiz ']);
+});

@@ -67,13 +67,13 @@ export function resolveMentions<P extends Named>(
   return { recipients: [...new Set(recipients)], excluded: [...new Set(excluded)] };
 }
 
-/** The people whom the word at the cursor could become, each with the text that would result. */
+/** Completions of the one or two words between an @ and `cursor`, each with the resulting text. */
 export function suggestMentions<P extends Named>(
   text: string,
   cursor: number,
   people: readonly P[],
 ): { person: P; text: string; cursor: number }[] {
-  const begun = /@([^\s@]*)$/.exec(text.slice(0, cursor));
+  const begun = /@([^\s@]*(?: [^\s@]+)?)$/.exec(text.slice(0, cursor));
   if (!begun || !startsMention(text, begun.index)) return [];
   const typed = foldText(begun[1] ?? '');
   const after = text.slice(cursor).replace(/^[^\s,.!?:;]* ?/, '');
