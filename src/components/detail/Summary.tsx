@@ -1,6 +1,6 @@
 // What, when and who: the first card of an item's page.
 import type { Occurrence } from '@porchnote/core/model';
-import { finishOf, repeatOf, timingOf } from '@porchnote/core/schedule';
+import { isOverdue, repeatOf, timingOf } from '@porchnote/core/schedule';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,7 +29,7 @@ export function Summary({ job }: { job: Job }): ReactElement {
   const timing = timingOf(item, occurrence, here.zone);
   const usual = timingOf(item, { ...occurrence, overrideStartAt: null }, here.zone);
   const repeat = repeatOf(item, here.zone);
-  const overdue = !done && item.kind !== 'event' && (finishOf(timing, here.zone) ?? now) < now;
+  const overdue = isOverdue(item, occurrence, here.zone, now);
 
   return (
     <Card rows>
