@@ -34,7 +34,11 @@ function ToastCard({
   return (
     <View testID="toast" style={[styles.toast, !answerable && styles.untouchable]}>
       <View style={styles.content}>
-        <Text tone="onToast" numberOfLines={4} style={styles.text}>
+        <Text
+          tone="onToast"
+          numberOfLines={4}
+          style={[styles.text, actions.length === 1 && styles.textBesideAction]}
+        >
           {text}
         </Text>
         {actions.map(({ label, onPress, testID = 'toast-action' }) => (
@@ -128,4 +132,6 @@ const useStyles = makeStyles(({ colours, radius, shadow, space }) => ({
     justifyContent: 'flex-end',
   },
   text: { flexGrow: 1, margin: space.md },
+  // The text wraps beside the action, unless a wide action leaves it less than this width.
+  textBesideAction: { flexBasis: 130 },
 }));
