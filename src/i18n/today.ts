@@ -24,6 +24,8 @@ export const today = {
     private: 'Private',
     weekly: 'Weekly',
     monthly: 'Monthly',
+    until: (end: string): string => `Until ${end}`,
+    lastDay: 'Last day',
     weekdayAndTime: (weekday: string, time: string): string => `${weekday} ${time}`,
   },
 
