@@ -1,9 +1,12 @@
 // The calendar's months, and what each of their days holds.
 import type { Day, Item } from '@porchnote/core/model';
 import type { RowStore } from '@porchnote/core/rowStore';
-import { addDays, daysBetween, toInstant, weekdayOf } from '@porchnote/core/time';
+import { addDays, daysBetween, weekdayOf } from '@porchnote/core/time';
+import { addMonths } from 'date-fns/addMonths';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { Here } from '../format/dates';
+import { convertToDay, convertToLocalDate } from '../localDate';
 import { datedJobs, type DayRange } from './dated';
 import type { Listed } from './listed';
 
@@ -16,8 +19,7 @@ export interface CalendarDay {
 
 /** The first day of the month that lies `offset` months from this day's. */
 export function monthStart(day: Day, offset = 0): Day {
-  const date = new Date(day);
-  return toInstant(Date.UTC(date.getUTCFullYear(), date.getUTCMonth() + offset, 1)).slice(0, 10);
+  return convertToDay(startOfMonth(addMonths(convertToLocalDate(day), offset)));
 }
 
 /** The whole weeks that a day's month lies in. For `firstWeekday`, Monday is 0. */
