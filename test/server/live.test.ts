@@ -46,6 +46,19 @@ test('a full batch and a sign-out both reach a socket on another server', async 
   }
 });
 
+test('a write that is rolled back is not announced', async () => {
+  const { owner, copilot } = await createFamily(server);
+  const socket = await copilot.listen();
+  await server.database.sql(`alter table items add check (title <> 'Unstorable')`);
+  const rejectedId = randomUUID();
+
+  await owner.attempt('items', 'insert', { id: rejectedId, title: 'Unstorable' });
+  server.logs.length = 0;
+
+  await socket.heard({ id: await owner.insert('items', { title: 'Stored' }) });
+  expect(JSON.stringify(socket.messages)).not.toContain(rejectedId);
+});
+
 test('one socket too many is turned away', async () => {
   const person = await signUp(server);
   await Promise.all(Array.from({ length: LIMITS.socketsPerUser }, () => person.listen()));

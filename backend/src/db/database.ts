@@ -60,6 +60,7 @@ export class Connection extends Handle<pg.PoolClient> {
   /** The first failure among the statements that nobody waited for. */
   failure: unknown;
   private isRestricted = false;
+  private readonly postCommitStatements: [text: string, values: unknown[]][] = [];
 
   /** Sends a statement without waiting. If it fails, so does the transaction. */
   send(text: string, values?: unknown[]): void {
@@ -67,6 +68,19 @@ export class Connection extends Handle<pg.PoolClient> {
     this.client.query(prepared(text, values), (error) => {
       this.failure ??= error;
     });
+  }
+
+  /** Queues a statement behind COMMIT. It also runs if the commit fails, and its error is ignored. */
+  sendAfterCommit(text: string, values: unknown[]): void {
+    this.postCommitStatements.push([text, values]);
+  }
+
+  async commit(): Promise<void> {
+    await Promise.all([
+      this.query('commit'),
+      ...this.postCommitStatements.map((statement) => this.query(...statement).catch(ignore)),
+    ]);
+    if (this.failure) throw this.failure;
   }
 
   restricted(on: boolean): void {
@@ -105,8 +119,7 @@ export class Database extends Handle<pg.Pool> {
     try {
       connection.send(`begin ${mode}`);
       const result = await work(connection);
-      await client.query('commit');
-      if (connection.failure) throw connection.failure;
+      await connection.commit();
       return result;
     } catch (error) {
       const first = connection.failure ?? error;

@@ -8,7 +8,12 @@ import { ledgers } from '../db/schema/bookkeeping';
 import { households } from '../db/schema/households';
 import type { Stamped } from './rowWrites';
 
-const LOCK = `select act_as($2, $1), ${asInstant(`greatest(clock_timestamp(),
+export interface HouseholdLock extends Stamped {
+  transactionId: string;
+}
+
+const LOCK = `select act_as($2, $1), pg_current_xact_id() as "transactionId",
+  ${asInstant(`greatest(clock_timestamp(),
   (select stamp + interval '1 ms' from ledgers where household_id = $1 for update))`)} as stamp`;
 
 /** Waits for the household's other writers, and gives the stamp for this transaction's rows. */
@@ -16,9 +21,12 @@ export async function lockHousehold(
   connection: Connection,
   householdId: string,
   userId: string | null,
-): Promise<Stamped> {
-  const [row] = await connection.query<{ stamp: Instant }>(LOCK, [householdId, userId]);
-  return { householdId, stamp: row!.stamp };
+): Promise<HouseholdLock> {
+  const [row] = await connection.query<Omit<HouseholdLock, 'householdId'>>(LOCK, [
+    householdId,
+    userId,
+  ]);
+  return { householdId, stamp: row!.stamp, transactionId: row!.transactionId };
 }
 
 export function sendStamp(

@@ -10,7 +10,10 @@ export type Notice = { to: string[] } & ({ messages: LiveMessage[] } | { endedSe
 /** With as many recipients as a household can have, this keeps a payload under NOTIFY's 8 kB. */
 const MESSAGES_IN_PAYLOAD = 20;
 
+const NOTIFY = `select pg_notify('${NOTICE_CHANNEL}', unnest($1::text[]))`;
+
 function payloadsOf(notice: Notice): string[] {
+  if (notice.to.length === 0) return [];
   if (!('messages' in notice)) return [JSON.stringify(notice)];
   const payloads = [];
   for (let start = 0; start < notice.messages.length; start += MESSAGES_IN_PAYLOAD) {
@@ -21,9 +24,24 @@ function payloadsOf(notice: Notice): string[] {
 }
 
 export function sendNotices(connection: Connection, notices: Notice[]): void {
-  const payloads = notices.filter(({ to }) => to.length > 0).flatMap(payloadsOf);
+  const payloads = notices.flatMap(payloadsOf);
+  if (payloads.length > 0) connection.send(NOTIFY, [payloads]);
+}
+
+/**
+ * For frequent writes. A transaction that notifies holds a cluster-wide lock through its disk flush,
+ * so such commits run one at a time. The cost: a crash just after the commit loses the notices, and
+ * devices find that change at their next poll.
+ */
+export function sendNoticesAfterCommit(
+  connection: Connection,
+  transactionId: string,
+  notices: Notice[],
+): void {
+  const payloads = notices.flatMap(payloadsOf);
   if (payloads.length === 0) return;
-  connection.send(`select pg_notify('${NOTICE_CHANNEL}', unnest($1::text[]))`, [payloads]);
+  const statement = `${NOTIFY} where pg_xact_status($2) = 'committed'`;
+  connection.sendAfterCommit(statement, [payloads, transactionId]);
 }
 
 export function accountChanged(to: string[]): Notice {

@@ -2,9 +2,9 @@
 // core's rules over a working set, and store their writes with all that follows from them.
 import { Transaction, type Context } from '@porchnote/core/ops/transaction';
 import type { Connection, Queries } from '../../db/database';
-import { lockHousehold, sendStamp } from '../../repos/ledgers';
-import { sendNotices } from '../../repos/notices';
-import { sendWrites, type Stamped } from '../../repos/rowWrites';
+import { lockHousehold, sendStamp, type HouseholdLock } from '../../repos/ledgers';
+import { sendNoticesAfterCommit } from '../../repos/notices';
+import { sendWrites } from '../../repos/rowWrites';
 import { sendTraces } from '../../repos/traces';
 import { WorkingSet } from '../../repos/workingSet';
 import type { Deps } from '../deps';
@@ -20,7 +20,7 @@ export class HouseholdWriter {
     readonly connection: Connection,
     readonly rows: WorkingSet,
     readonly context: Context,
-    private readonly at: Stamped,
+    private readonly at: HouseholdLock,
   ) {}
 
   /**
@@ -46,7 +46,7 @@ export class HouseholdWriter {
     sendStamp(connection, at, context.now);
     sendTraces(connection, at, traces, context.now);
     postLetters(connection, letters, context.now);
-    sendNotices(connection, notices);
+    sendNoticesAfterCommit(connection, at.transactionId, notices);
     return result;
   }
 
