@@ -1,4 +1,5 @@
 // Every screen, grouped by what it needs: nothing, a signed-in person, or a loaded household.
+// With inline requires, `getComponent` defers a screen's modules until it is first opened.
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
@@ -34,40 +35,40 @@ export function RootStack({ signedIn }: { signedIn: boolean }): ReactElement {
       {signedIn ? (
         <>
           <Stack.Group screenLayout={householdLayout}>
-            <Stack.Screen name="Tabs" component={TabNavigator} />
-            <Stack.Screen name="Folder" component={FolderScreen} />
-            <Stack.Screen name="Categories" component={CategoriesScreen} />
-            <Stack.Screen name="Templates" component={TemplatesScreen} />
-            <Stack.Screen name="Item" component={ItemScreen} />
+            <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
+            <Stack.Screen name="Folder" getComponent={() => FolderScreen} />
+            <Stack.Screen name="Categories" getComponent={() => CategoriesScreen} />
+            <Stack.Screen name="Templates" getComponent={() => TemplatesScreen} />
+            <Stack.Screen name="Item" getComponent={() => ItemScreen} />
             <Stack.Screen
               name="Versions"
-              component={VersionsScreen}
+              getComponent={() => VersionsScreen}
               initialParams={{ field: 'description' }}
             />
-            <Stack.Screen name="Briefing" component={BriefingScreen} />
-            <Stack.Screen name="Care" component={CareScreen} />
-            <Stack.Screen name="Members" component={MembersScreen} />
-            <Stack.Screen name="Profile" component={ProfileScreen} />
-            <Stack.Screen name="Password" component={PasswordScreen} />
-            <Stack.Screen name="Notifications" component={NotificationsScreen} />
-            <Stack.Screen name="Household" component={HouseholdScreen} />
+            <Stack.Screen name="Briefing" getComponent={() => BriefingScreen} />
+            <Stack.Screen name="Care" getComponent={() => CareScreen} />
+            <Stack.Screen name="Members" getComponent={() => MembersScreen} />
+            <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+            <Stack.Screen name="Password" getComponent={() => PasswordScreen} />
+            <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
+            <Stack.Screen name="Household" getComponent={() => HouseholdScreen} />
           </Stack.Group>
           <Stack.Group
             screenLayout={householdLayout}
             screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}
           >
-            <Stack.Screen name="ItemEditor" component={ItemEditorScreen} />
-            <Stack.Screen name="BriefingEditor" component={BriefingEditorScreen} />
-            <Stack.Screen name="PersonEditor" component={PersonEditorScreen} />
-            <Stack.Screen name="ContactEditor" component={ContactEditorScreen} />
+            <Stack.Screen name="ItemEditor" getComponent={() => ItemEditorScreen} />
+            <Stack.Screen name="BriefingEditor" getComponent={() => BriefingEditorScreen} />
+            <Stack.Screen name="PersonEditor" getComponent={() => PersonEditorScreen} />
+            <Stack.Screen name="ContactEditor" getComponent={() => ContactEditorScreen} />
           </Stack.Group>
-          <Stack.Screen name="Setup" component={SetupScreen} />
-          <Stack.Screen name="Unsent" component={UnsentScreen} />
+          <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
+          <Stack.Screen name="Unsent" getComponent={() => UnsentScreen} />
         </>
       ) : (
-        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
       )}
-      <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
+      <Stack.Screen name="AcceptInvite" getComponent={() => AcceptInviteScreen} />
     </Stack.Navigator>
   );
 }

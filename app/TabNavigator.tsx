@@ -43,10 +43,10 @@ export function TabNavigator(): ReactElement {
       screenLayout={screenLayout}
       screenOptions={({ route }) => ({ headerShown: false, title: t.sync.pages[route.name] })}
     >
-      <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Calendar" component={CalendarScreen} />
-      <Tab.Screen name="Lists" component={ListsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Today" getComponent={() => TodayScreen} />
+      <Tab.Screen name="Calendar" getComponent={() => CalendarScreen} />
+      <Tab.Screen name="Lists" getComponent={() => ListsScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }
