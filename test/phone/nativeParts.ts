@@ -1,9 +1,4 @@
-// What the presets leave out: the parts of three libraries that need a real screen.
-import '@shopify/flash-list/jestSetup';
-
-// That set-up gives rows their sizes, but also replaces the list with an export that is gone.
-jest.dontMock('@shopify/flash-list');
-
+// Mocks for the native views that the presets leave out.
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

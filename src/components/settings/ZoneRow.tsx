@@ -1,8 +1,7 @@
 // A time zone as a row, which opens the searchable list of them all.
 import { isTimeZone } from '@porchnote/core/time';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { useNow } from '../../hooks';
 import { t } from '../../i18n';
@@ -38,12 +37,13 @@ function ZoneSheet({ current, onPick, onClose }: ZoneSheetProps): ReactElement {
           testID="zones-search"
         />
       </View>
-      <FlashList
+      <FlatList
         // New results start at their top.
         key={query}
         role="radiogroup"
         aria-label={words.label}
         data={zones}
+        windowSize={5}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={

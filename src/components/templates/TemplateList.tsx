@@ -1,7 +1,7 @@
 import type { Category } from '@porchnote/core/model';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
 
 import { useRow, useRows } from '../../hooks';
 import { useTemplatePicks } from '../../hooks/useTemplatePicks';
@@ -87,13 +87,12 @@ export function TemplateList({ stage }: { stage: Stage | null }): ReactElement {
     [categories, stage],
   );
   return (
-    <FlashList
+    <FlatList
       // Another stage starts at the top.
       key={stage}
       data={lines}
       renderItem={renderLine}
       keyExtractor={({ category, template }) => template?.id ?? category.id}
-      getItemType={({ template }) => (template ? 'template' : 'category')}
       ListHeaderComponent={<Text tone="secondary">{t.templates.intro}</Text>}
       contentContainerStyle={listPadding}
     />
