@@ -1,6 +1,8 @@
 // Briefings: tonight's night out, an earlier one with its hand-back, and an elder's weekly day.
 import { randomUUID } from 'node:crypto';
-import type { ClockTime, RoutineStep } from '@porchnote/core/model';
+import type { SyncPage } from '@porchnote/core/api';
+import { briefingVersion } from '@porchnote/core/briefing';
+import type { ClockTime, Day, Instant, RoutineStep } from '@porchnote/core/model';
 import type { BriefingFields } from '@porchnote/core/ops/briefing';
 import { defaultCategoryId } from '@porchnote/core/ops/household';
 import { add, addPhoto, complete, pin, seen } from './actions';
@@ -17,6 +19,19 @@ function brief(who: Person, itemId: string, briefing: Briefing): Promise<void> {
   return who.does({ table: 'caregiverInfo', op: 'insert', payload: { itemId, ...briefing } });
 }
 
+/** Sends "Got it" for the version of the briefing that the server holds. */
+async function confirmBriefing(
+  reader: Person,
+  target: { itemId: string; day?: Day },
+  readAt: Instant,
+): Promise<void> {
+  const { data } = await reader.http.get<SyncPage>('/sync');
+  const info = data.changes.caregiverInfo?.find(({ itemId }) => itemId === target.itemId);
+  if (!info) throw new Error(`GET /sync returned no caregiverInfo for item ${target.itemId}.`);
+  const payload = { ...target, version: briefingVersion(info) };
+  await reader.does({ table: 'briefingReads', op: 'insert', payload }, readAt);
+}
+
 async function writeBriefings({ maya }: Family): Promise<Record<'children' | 'elder', Briefing>> {
   const address = '14 Alder Lane, Springfield';
   await maya.does({ table: 'homes', op: 'update', payload: { address } });
@@ -30,6 +45,7 @@ async function writeBriefings({ maya }: Family): Promise<Record<'children' | 'el
   const noa = await add(maya, 'carePeople', {
     name: 'Noa',
     birthDate: day(16 - 2922),
+    allergies: 'None known',
     conditions: 'Getting over an ear infection',
     helps: 'Hall light stays on',
   });
@@ -37,10 +53,15 @@ async function writeBriefings({ maya }: Family): Promise<Record<'children' | 'el
     name: 'Grandpa Joe',
     birthDate: day(-29_900),
     allergies: 'Penicillin',
+    allergyPlan: 'Tell any doctor or paramedic. It is on his bracelet too.',
     conditions: 'High blood pressure. His tablets are in the weekly pill box.',
     helps: 'Speak on his right side. He likes the radio on at lunch.',
   });
-  await add(maya, 'carePeople', { name: 'Biscuit', isPet: true, helps: 'One scoop, twice a day' });
+  const biscuit = await add(maya, 'carePeople', {
+    name: 'Biscuit',
+    isPet: true,
+    helps: 'Barks at the door, then settles. One scoop at dinner.',
+  });
   const contactIds = [];
   for (const contact of [
     { name: 'Maya', kind: 'parent', phone: '(202) 555-0142' },
@@ -50,9 +71,15 @@ async function writeBriefings({ maya }: Family): Promise<Record<'children' | 'el
   ] as const) {
     contactIds.push(await add(maya, 'careContacts', contact));
   }
+  const elderDoctorId = await add(maya, 'careContacts', {
+    name: 'Dr. Lindqvist',
+    kind: 'doctor',
+    relation: 'Joe’s doctor',
+    phone: '(202) 555-0164',
+  });
   return {
     children: {
-      personIds: [eli, noa],
+      personIds: [eli, noa, biscuit],
       contactIds,
       withAddress: true,
       whereabouts: 'Luca’s on Main Street, then the cinema',
@@ -68,14 +95,16 @@ async function writeBriefings({ maya }: Family): Promise<Record<'children' | 'el
     },
     elder: {
       personIds: [joe],
-      contactIds: contactIds.slice(0, 3),
+      contactIds: [...contactIds.slice(0, 2), elderDoctorId],
       withAddress: true,
       whereabouts: 'Both at work',
       emergencyNote: 'If he falls, don’t lift him alone. His papers are in the blue folder.',
+      routinesNote: 'He takes his stick outdoors, whatever he says. He naps after lunch.',
       steps: [
         step('09:30', 'Morning tablets from the pill box', true),
         step('11:00', 'Walk to the corner and back'),
         step('12:30', 'Lunch'),
+        step('15:00', 'Eye drops, one in each eye', true),
       ],
     },
   };
@@ -97,6 +126,7 @@ async function seedNightsOut(family: Family, briefing: Briefing): Promise<void> 
   };
 
   const past = await evening('Parents’ evening', -6, '18:30');
+  await confirmBriefing(sam, { itemId: past }, at(-6, '17:42'));
   for (const done of briefing.steps.slice(0, 3)) {
     await add(sam, 'stepTicks', { itemId: past, step: done }, at(-6, done.time ?? undefined));
   }
@@ -129,20 +159,35 @@ async function seedElderDay(family: Family, briefing: Briefing): Promise<void> {
     kind: 'event',
     title: 'A day with Grandpa Joe',
     categoryId: defaultCategoryId(householdId, 'elders'),
-    startAt: at(-6, '09:00'),
-    endAt: at(-6, '16:00'),
+    startAt: at(-7, '09:00'),
+    endAt: at(-7, '16:00'),
     recurrence: 'FREQ=WEEKLY',
     assigneeIds: [rosa.id],
     reminderOffsets: [60],
   });
   await brief(maya, itemId, briefing);
-  const lastTime = { itemId, day: day(-6) };
+  const lastTime = { itemId, day: day(-7) };
+  await confirmBriefing(rosa, lastTime, at(-7, '08:20'));
   for (const done of briefing.steps) {
-    await add(rosa, 'stepTicks', { ...lastTime, step: done }, at(-6, done.time ?? undefined));
+    await add(rosa, 'stepTicks', { ...lastTime, step: done }, at(-7, done.time ?? undefined));
   }
+  const lunch = {
+    ...lastTime,
+    logKind: 'meal' as const,
+    logFor: ['Grandpa Joe'],
+    body: 'Soup and toast.',
+  };
+  await seen([maya, dan], await add(rosa, 'notes', lunch, at(-7, '13:05')));
   const body = 'He was cheerful, but tired after the walk. His hearing aid needs batteries.';
-  await seen([maya, dan], await add(rosa, 'notes', { ...lastTime, body }, at(-6, '15:45')));
-  await complete(rosa, itemId, at(-6, '16:00'), day(-6));
+  await seen([maya, dan], await add(rosa, 'notes', { ...lastTime, body }, at(-7, '15:45')));
+  await complete(rosa, itemId, at(-7, '16:00'), day(-7));
+
+  const today = { itemId, day: day(0) };
+  const elapsedSteps = briefing.steps.filter(({ time }) => time && at(0, time) < minutesAgo(0));
+  if (elapsedSteps.length > 0) await confirmBriefing(rosa, today, at(0, '08:35'));
+  for (const done of elapsedSteps) {
+    await add(rosa, 'stepTicks', { ...today, step: done }, at(0, done.time ?? undefined));
+  }
 }
 
 export async function seedCare(family: Family): Promise<void> {
