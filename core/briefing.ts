@@ -65,7 +65,10 @@ export function briefingVersion(info: CaregiverInfo): BriefingRead['version'] {
   return version;
 }
 
-export function changedSections(info: CaregiverInfo, read: BriefingRead): BriefingSection[] {
+export function changedSections(
+  info: CaregiverInfo,
+  read: Pick<BriefingRead, 'version'>,
+): BriefingSection[] {
   const current = briefingVersion(info);
   return BRIEFING_SECTIONS.filter((section) => current[section] !== read.version[section]);
 }

@@ -9,5 +9,8 @@ import type { ScreenProps } from '../routes';
 export function BriefingScreen({ route }: ScreenProps<'Briefing'>): ReactElement {
   const job = useJob(route.params);
   const info = useBriefing(job?.item);
-  return job && info ? <FullBriefing job={job} info={info} /> : <NoBriefing job={job} />;
+  if (!job || !info) return <NoBriefing job={job} />;
+  return (
+    <FullBriefing key={job.occurrence.id} job={job} info={info} requestedDay={route.params.day} />
+  );
 }

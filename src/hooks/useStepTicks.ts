@@ -1,15 +1,17 @@
 // Ticking a routine's steps. Every tick is a record of its own, and medicine's are hard to lose.
-import type { RoutineStep, StepTick } from '@porchnote/core/model';
+import type { Instant, RoutineStep, StepTick } from '@porchnote/core/model';
 import type { Change } from '@porchnote/core/ops/apply';
+import type { RowReader } from '@porchnote/core/tables';
 
 import { t } from '../i18n';
-import { describeMoment } from '../lib/format/dates';
+import { describeMoment, formatDay, type Here } from '../lib/format/dates';
 import { nameOf } from '../lib/format/people';
-import { dayHasCome } from '../lib/views/briefing';
+import { dayHasCome, findSupersedingJob } from '../lib/views/briefing';
 import { placeOf, type Job } from '../lib/views/job';
 import { tickedSteps, type StepState } from '../lib/views/routine';
 import { choose, confirm } from '../ui';
 import { useHere } from './useHere';
+import { useNow } from './useNow';
 import { useAll, useFind, useMe } from './useRows';
 import { useTrySend } from './useSend';
 import { useNewId, useReplica } from './useSession';
@@ -50,6 +52,24 @@ async function askWhichDose(
   return ticks.filter(({ id }) => id === chosen);
 }
 
+/** A dose ticked on the wrong date shows as not given on the right one, and may be repeated. */
+async function confirmTickDate(
+  rows: RowReader,
+  job: Job,
+  here: Here,
+  now: Instant,
+): Promise<boolean> {
+  const { tickEarly, tickPastDate } = t.briefing;
+  if (!dayHasCome(job, here)) return confirm(tickEarly);
+  const { day } = job.occurrence;
+  if (!day || !findSupersedingJob(rows, job, here, now)) return true;
+  return confirm({
+    title: tickPastDate.title,
+    message: tickPastDate.message(formatDay(day, 'long')),
+    confirmLabel: tickEarly.confirmLabel,
+  });
+}
+
 /** Takes what the person meant, so a tick that arrives under their finger is never undone by it. */
 export function useSetStep(job: Job): (step: RoutineStep, done: boolean) => Promise<unknown> {
   const { rows } = useReplica();
@@ -58,9 +78,9 @@ export function useSetStep(job: Job): (step: RoutineStep, done: boolean) => Prom
   const describe = useDescribeTick();
   const me = useMe();
   const here = useHere();
+  const now = useNow();
   return async (step, done) => {
-    // A dose ticked on the wrong date would be given twice today, and skipped on that date.
-    if (done && !dayHasCome(job, here) && !(await confirm(t.briefing.tickEarly))) return;
+    if (done && !(await confirmTickDate(rows, job, here, now))) return;
     const all = rows.find('stepTicks', 'occurrenceId', job.occurrence.id);
     const state = tickedSteps(all).find((ticked) => ticked.step.id === step.id);
     if (done) {

@@ -1,10 +1,11 @@
 import { briefingVersion } from '@porchnote/core/briefing';
 import { dayOf } from '@porchnote/core/time';
 import { describe, expect, test } from 'vitest';
-import { dialable } from '../../src/lib/briefing/dial';
+import { dialable, findTextsWithNumbers } from '../../src/lib/briefing/dial';
 import { briefingSheet } from '../../src/lib/briefing/sheet';
-import { allergyLine, nameAndAge } from '../../src/lib/format/care';
+import { allergyLine, describeRemainingAllergies, nameAndAge } from '../../src/lib/format/care';
 import {
+  hasAllergyWarning,
   hasBriefing,
   leadsToday,
   readersOf,
@@ -143,6 +144,35 @@ test('an empty allergy field never reads as having none', () => {
 });
 
 test.each([
+  ['None known', '', false],
+  [' none. ', '', false],
+  ['None, except egg', '', true],
+  ['None known', 'Injector in the drawer', true],
+])('allergies “%s” with the plan “%s” are a warning: %s', (allergies, allergyPlan, expected) => {
+  expect(hasAllergyWarning({ allergies, allergyPlan })).toBe(expected);
+});
+
+test('the emergency section tells “none known” from an empty allergy field', () => {
+  const people = [
+    ['Eli', 'Peanuts'],
+    ['Noa', 'None known'],
+    ['Tom', ''],
+  ].map(([name, allergies]) => ({ name, allergies, allergyPlan: '', isPet: false }));
+  expect(describeRemainingAllergies(people)).toEqual([
+    'Noa’s allergies: None known',
+    'Allergies not filled in for Tom',
+  ]);
+});
+
+test('a number pasted into the routines text is offered after an incident', () => {
+  const { rows, itemId, brief } = evening();
+  brief({ contactsNote: 'Gate 4821', routinesNote: 'Bed at 8. My cell is 202.555.0142' });
+  expect(findTextsWithNumbers(rows.get('caregiverInfo', itemId), 'US')).toEqual([
+    'Bed at 8. My cell is 202.555.0142',
+  ]);
+});
+
+test.each([
   ['(202) 555-0142', '2025550142'],
   ['+44 (0)20 7946 0958', '+442079460958'],
   ['Mobile: +1 202 555 0142', '+12025550142'],
@@ -154,13 +184,20 @@ test.each([
   ['２０２５５５０１４２', '2025550142'],
   ['٠٥٠١٢٣٤٥٦٧', '0501234567'],
   ['112', '112'],
+  ['24h line 0800 1111', '08001111'],
+  ['202-555-0177 24/7', '2025550177'],
+  ['202-555-0177 9am-5pm', '2025550177'],
+  ['202-555-0177 (9-5)', '2025550177'],
+  ['202-555-0177 #12', '2025550177,12'],
+  ['202-555-0142/202-555-0155', '2025550142'],
+  ['+49 30/12345678', '+493012345678'],
 ])('the contact number %s dials %s', (typed, dialled) => {
   expect(dialable(typed)).toBe(dialled);
 });
 
 test('B5: nothing that was typed becomes markup on the printed sheet', () => {
   const typed = '</title><img src=x> & co';
-  const { maya, rows, itemId, brief, job, at } = evening({ title: typed });
+  const { maya, rows, itemId, brief, job, at } = evening({ title: typed, description: typed });
   const each = (...keys) => Object.fromEntries(keys.map((key) => [key, typed]));
   maya.does('homes', 'update', each('address'));
   brief({
@@ -173,12 +210,24 @@ test('B5: nothing that was typed becomes markup on the printed sheet', () => {
     contactIds: [maya.adds('careContacts', { ...each('name', 'relation'), phone: `12${typed}` })],
   });
   const html = briefingSheet(
-    job(),
-    rows.get('caregiverInfo', itemId),
+    { job: job(), info: rows.get('caregiverInfo', itemId), pinnedTexts: [typed] },
     ZONE,
     at('2027-01-08', '09:00'),
   );
   expect(html).toContain('&#60;img src=x&#62; &#38; co');
   expect(html).not.toMatch(/<img|Today/);
   expect(html).toContain('2027');
+});
+
+test('the printed sheet includes the description and pinned notes', () => {
+  const { rows, itemId, brief, job, clock } = evening({ description: 'Park on the street' });
+  brief({ routinesNote: 'Bed at nine' });
+  const content = {
+    job: job(),
+    info: rows.get('caregiverInfo', itemId),
+    pinnedTexts: ['The gate sticks'],
+  };
+  expect(briefingSheet(content, ZONE, clock.now)).toMatch(
+    /Need to know.*Park on the street.*The gate sticks/,
+  );
 });

@@ -13,12 +13,18 @@ import { RoutineSection } from './RoutineSection';
 interface BriefingBodyProps extends Briefed {
   /** They go under the emergency card, which nothing may push down. */
   notices?: ReactNode;
+  beforeRoutine?: ReactNode;
   /** Marks where the routine begins. */
   routineRef?: Ref<View>;
 }
 
 /** All that "Got it" confirms. */
-export function BriefingBody({ notices, routineRef, ...briefed }: BriefingBodyProps): ReactElement {
+export function BriefingBody({
+  notices,
+  beforeRoutine,
+  routineRef,
+  ...briefed
+}: BriefingBodyProps): ReactElement {
   const { changed } = useMyReading(briefed);
   const of = (section: BriefingSection): SectionProps => ({
     ...briefed,
@@ -30,6 +36,7 @@ export function BriefingBody({ notices, routineRef, ...briefed }: BriefingBodyPr
       {notices}
       <ContactsSection {...of('contacts')} />
       <PeopleSection {...of('people')} />
+      {beforeRoutine}
       <View ref={routineRef} collapsable={false} style={styles.mark} />
       <RoutineSection {...of('routines')} />
     </>

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useAll, useFind, useMe } from '../../hooks';
-import { useMyReading, type Briefed } from '../../hooks/useBriefing';
+import { useIsOver, useMyReading, type Briefed } from '../../hooks/useBriefing';
 import { useHere } from '../../hooks/useHere';
 import { t } from '../../i18n';
 import { describeMoment, type Here } from '../../lib/format/dates';
@@ -25,29 +25,29 @@ const ICONS: Record<Reader['state'], IconName> = {
   unread: 'eye-off-outline',
 };
 
-function describeReader({ member, read, state }: Reader, here: Here): string {
+function describeReader({ member, read, state }: Reader, isOver: boolean, here: Here): Line {
+  const words = t.briefing.reader;
   const name = nameOf(member);
-  if (!read) return t.briefing.reader.unread(name);
-  return t.briefing.reader[state](name, describeMoment(read.readAt, here));
+  if (!read) return { icon: ICONS.unread, text: words[isOver ? 'unconfirmed' : 'unread'](name) };
+  return { icon: ICONS[state], text: words[state](name, describeMoment(read.readAt, here)) };
 }
 
 function useStatusLines({ job, info }: Briefed): Line[] {
   const me = useMe();
   const here = useHere();
+  const isOver = useIsOver(job);
   const reading = useMyReading({ job, info });
   const reads = useFind('briefingReads', 'occurrenceId', job.occurrence.id);
   const readers = readersOf(job.item, info, useAll('memberships'), reads);
   const mine: Line = {
     icon: reading.read ? ICONS[reading.upToDate ? 'read' : 'stale'] : 'eye-outline',
-    text: describeReading(reading, here),
+    text: (reading.read && describeReading(reading, here)) ?? t.briefing.pleaseRead,
   };
-  if (!isManager(me)) return [mine];
+  if (!isManager(me)) return [isOver ? { icon: 'history', text: t.briefing.over } : mine];
   const lines = readers.map((reader) =>
-    reader.member.userId === me.userId
-      ? mine
-      : { icon: ICONS[reader.state], text: describeReader(reader, here) },
+    reader.member.userId === me.userId && !isOver ? mine : describeReader(reader, isOver, here),
   );
-  if (readers.some(({ isCaregiver }) => isCaregiver)) return lines;
+  if (isOver || readers.some(({ isCaregiver }) => isCaregiver)) return lines;
   return [{ icon: 'account-question-outline', text: t.briefing.noCaregiver }, ...lines];
 }
 

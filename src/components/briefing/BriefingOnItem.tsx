@@ -1,12 +1,10 @@
 // The briefing on an event's page. A caregiver reads it right here; a manager sees who has.
 import { isManager } from '@porchnote/core/access';
-import { isOccurrenceOver } from '@porchnote/core/briefing';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useMe, useNow } from '../../hooks';
-import { useBriefing } from '../../hooks/useBriefing';
-import { useHere } from '../../hooks/useHere';
+import { useMe } from '../../hooks';
+import { useBriefing, useIsOver } from '../../hooks/useBriefing';
 import { t } from '../../i18n';
 import { linkTo, type Job } from '../../lib/views/job';
 import { Card, ListRow } from '../../ui';
@@ -38,7 +36,9 @@ function Invitation({ job }: { job: Job }): ReactElement {
 function EventBriefing({ job }: { job: Job }): ReactElement | null {
   const manages = isManager(useMe());
   const info = useBriefing(job.item);
-  const over = isOccurrenceOver(job.item, job.occurrence, useHere().zone, useNow());
+  const isOver = useIsOver(job);
+  // While the parents may only be running late, the emergency card stays above the hand-back.
+  const isFinished = isOver || job.occurrence.status === 'done';
   if (!info) {
     // What was given and logged outlasts a briefing that is cleared.
     return (
@@ -50,14 +50,15 @@ function EventBriefing({ job }: { job: Job }): ReactElement | null {
   }
   return (
     <>
+      {isFinished && <HandBack job={job} />}
       {!manages && (
         <ReadingSize value="body">
           <BriefingBody job={job} info={info} />
-          {!over && <GotIt job={job} info={info} />}
+          {!isOver && <GotIt job={job} info={info} />}
         </ReadingSize>
       )}
-      {!over && <QuickLog job={job} info={info} oneLine={manages} />}
-      <HandBack key={job.occurrence.id} job={job} />
+      {!isOver && <QuickLog job={job} info={info} />}
+      {!isFinished && <HandBack job={job} />}
     </>
   );
 }
@@ -75,5 +76,5 @@ export function BriefingSummary({ job }: { job: Job }): ReactElement | null {
 }
 
 export function BriefingOnItem({ job }: { job: Job }): ReactElement | null {
-  return job.item.kind === 'event' ? <EventBriefing job={job} /> : null;
+  return job.item.kind === 'event' ? <EventBriefing key={job.occurrence.id} job={job} /> : null;
 }

@@ -1,6 +1,6 @@
 import type { ContactCard } from '@porchnote/core/model';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 
 import { t } from '../../i18n';
 import { dialable } from '../../lib/briefing/dial';
@@ -15,8 +15,8 @@ export function ContactRow({ contact }: { contact: ContactCard }): ReactElement 
   const open = (url: string): void =>
     void Linking.openURL(url).catch(() => showToast({ text: t.briefing.cannotDial(phone) }));
   return (
-    <Row testID={`contact-${id}`}>
-      <Column gap="none" fill>
+    <Row wrap justify="flex-end" testID={`contact-${id}`}>
+      <Column gap="none" style={styles.details}>
         <Text variant={variant} weight="medium">
           {name}
           {!!relation && <Text tone="secondary">{` · ${relation}`}</Text>}
@@ -25,20 +25,27 @@ export function ContactRow({ contact }: { contact: ContactCard }): ReactElement 
           {phone}
         </Text>
       </Column>
-      <IconButton
-        icon="message-outline"
-        variant="tinted"
-        label={t.briefing.text(name)}
-        testID={`text-${id}`}
-        onPress={() => open(`sms:${dialable(phone).replace(/,.*/, '')}`)}
-      />
-      <IconButton
-        icon="phone"
-        variant={contact.kind === 'parent' ? 'filled' : 'tinted'}
-        label={t.briefing.call(name)}
-        testID={`call-${id}`}
-        onPress={() => open(`tel:${dialable(phone)}`)}
-      />
+      <Row>
+        <IconButton
+          icon="message-outline"
+          variant="tinted"
+          label={t.briefing.text(name)}
+          testID={`text-${id}`}
+          onPress={() => open(`sms:${dialable(phone).replace(/,.*/, '')}`)}
+        />
+        <IconButton
+          icon="phone"
+          variant={contact.kind === 'parent' ? 'filled' : 'tinted'}
+          label={t.briefing.call(name)}
+          testID={`call-${id}`}
+          onPress={() => open(`tel:${dialable(phone)}`)}
+        />
+      </Row>{' '}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Sized by its content, so the buttons wrap below a long name instead of breaking its words.
+  details: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,5 +1,6 @@
 // The briefing on a screen of its own. Its footer keeps the emergency part one tap away.
 import { isManager } from '@porchnote/core/access';
+import type { Day } from '@porchnote/core/model';
 import { timingOf } from '@porchnote/core/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
@@ -19,13 +20,18 @@ import { NoteCount } from '../notes/NoteCount';
 import { NoteMenu } from '../notes/NoteMenu';
 import { SyncBanner } from '../sync/SyncBanner';
 import { BriefingBody } from './BriefingBody';
+import { DateBanner } from './DateBanner';
 import { DoubleDoses } from './DoubleDoses';
 import { GotIt } from './GotIt';
 import { HandBack } from './HandBack';
 import { PrintButton } from './PrintButton';
 import { QuickLog } from './QuickLog';
 
-export function FullBriefing({ job, info }: Briefed): ReactElement {
+interface FullBriefingProps extends Briefed {
+  requestedDay: Day | undefined;
+}
+
+export function FullBriefing({ job, info, requestedDay }: FullBriefingProps): ReactElement {
   const navigation = useNavigation();
   const manages = isManager(useMe());
   const here = useHere();
@@ -79,17 +85,27 @@ export function FullBriefing({ job, info }: Briefed): ReactElement {
     <Screen
       title={job.item.title}
       testID="briefing"
-      banner={<SyncBanner />}
+      banner={
+        <>
+          <SyncBanner />
+          <DateBanner job={job} requestedDay={requestedDay} />
+        </>
+      }
       actions={actions}
       scrollRef={scroller}
       footer={<GotIt job={job} info={info} beside={toEmergency} instead={toRoutine} />}
     >
       <View ref={body} collapsable={false} style={styles.body}>
-        <BriefingBody job={job} info={info} notices={notices} routineRef={routine} />
+        <BriefingBody
+          job={job}
+          info={info}
+          notices={notices}
+          beforeRoutine={<NeedToKnow item={job.item} onMenu={setMenuNoteId} />}
+          routineRef={routine}
+        />
       </View>
       <QuickLog job={job} info={info} />
       <HandBack job={job} />
-      <NeedToKnow item={job.item} onMenu={setMenuNoteId} />
       <Card rows>
         <ListRow
           icon="calendar-outline"

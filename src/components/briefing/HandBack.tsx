@@ -1,94 +1,21 @@
 // What happened: folded to one line while the event runs, and open once it has ended.
-import { startOf } from '@porchnote/core/schedule';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { useMember, useNow, useRowsShallow } from '../../hooks';
-import { useBriefing } from '../../hooks/useBriefing';
+import { useNow } from '../../hooks';
+import { useHandBack } from '../../hooks/useHandBack';
 import { useHere } from '../../hooks/useHere';
-import { useDescribeTick, useStepTicks } from '../../hooks/useStepTicks';
 import { t } from '../../i18n';
-import { describeMoment, formatClock } from '../../lib/format/dates';
-import { nameOf } from '../../lib/format/people';
 import { hasEnded } from '../../lib/views/briefing';
-import { summarise, type HandBackSummary, type LogEntry } from '../../lib/views/handBack';
+import type { HandBackSummary, LogEntry } from '../../lib/views/handBack';
 import type { Job } from '../../lib/views/job';
 import { LOG_ICONS } from '../../lib/views/logKinds';
-import { notesOf } from '../../lib/views/notes';
-import { orderSteps, routineStart, type StepState } from '../../lib/views/routine';
-import type { ColourName } from '../../theme';
-import { Card, Column, Icon, ListRow, Row, Text, type IconName } from '../../ui';
-import { LinkedText } from '../notes/LinkedText';
+import type { StepState } from '../../lib/views/routine';
+import { Card, Column, ListRow, Text } from '../../ui';
 import { Photos } from '../photos/Photos';
+import { LogFact, StepFact } from './Facts';
 import { CardLine } from './parts';
 
 const words = t.briefing.handBack;
-
-interface FactProps {
-  icon: IconName;
-  tone: ColourName;
-  title: string;
-  meta: string;
-  children?: ReactNode;
-}
-
-function Fact({ icon, tone, title, meta, children }: FactProps): ReactElement {
-  return (
-    <Row gap="md" align="flex-start">
-      <Icon name={icon} tone={tone} />
-      <Column gap="none" fill>
-        <Text variant="row">{title}</Text>
-        {children}
-        {!!meta && (
-          <Text variant="meta" tone={tone === 'alert' ? tone : undefined}>
-            {meta}
-          </Text>
-        )}
-      </Column>
-    </Row>
-  );
-}
-
-function StepFact({ step, ticks, ended }: StepState & { ended: boolean }): ReactElement {
-  const who = t.schedule.list(ticks.map(useDescribeTick()));
-  const { text, isMedicine, time } = step;
-  if (ticks.length === 0) {
-    const meta = [time && formatClock(time), isMedicine && words.notGiven]
-      .filter(Boolean)
-      .join(' · ');
-    return (
-      <Fact
-        icon={ended ? 'close-circle-outline' : 'clock-outline'}
-        tone={isMedicine && ended ? 'alert' : 'secondary'}
-        title={text}
-        meta={meta}
-      />
-    );
-  }
-  const double = isMedicine && ticks.length > 1;
-  return (
-    <Fact
-      icon={double ? 'pill-multiple' : 'check-circle'}
-      tone={double ? 'alert' : 'done'}
-      title={text}
-      meta={isMedicine ? t.briefing.given(who) : who}
-    />
-  );
-}
-
-function LogFact({ entry }: { entry: LogEntry }): ReactElement {
-  const { logKind, logFor, body } = entry;
-  const when = describeMoment(entry.loggedAt ?? entry.createdAt, useHere());
-  return (
-    <Fact
-      icon={LOG_ICONS[logKind]}
-      tone={logKind === 'incident' ? 'alert' : 'secondary'}
-      title={[t.notes.logKinds[logKind], t.schedule.list(logFor)].filter(Boolean).join(' · ')}
-      meta={t.briefing.tick(nameOf(useMember(entry.authorId)), when)}
-    >
-      {!!body && <LinkedText text={body} />}
-    </Fact>
-  );
-}
 
 function headline({ stepsDone, stepCount, log }: HandBackSummary): string {
   const incidents = log.filter(({ logKind }) => logKind === 'incident').length;
@@ -133,16 +60,9 @@ function groupsOf(summary: HandBackSummary, ended: boolean): ReactElement[] {
 }
 
 export function HandBack({ job }: { job: Job }): ReactElement | null {
-  const { item, occurrence } = job;
   const { zone } = useHere();
-  const steps = orderSteps(useBriefing(item)?.steps ?? [], routineStart(job, zone));
-  const notes = useRowsShallow(
-    useCallback(
-      (rows) => notesOf(rows, item).filter((note) => note.occurrenceId === occurrence.id),
-      [item, occurrence.id],
-    ),
-  );
-  const summary = summarise(steps, useStepTicks(job), notes, startOf(occurrence));
+  const summary = useHandBack(job);
+  const hasIncident = summary.log.some(({ logKind }) => logKind === 'incident');
   const ended = hasEnded(job, zone, useNow());
   const [chosen, setOpen] = useState<boolean>();
   const open = chosen ?? ended;
@@ -150,7 +70,8 @@ export function HandBack({ job }: { job: Job }): ReactElement | null {
   return (
     <Card rows testID="hand-back">
       <ListRow
-        icon="clipboard-check-outline"
+        icon={hasIncident ? LOG_ICONS.incident : 'clipboard-check-outline'}
+        tone={hasIncident ? 'alert' : undefined}
         title={ended ? words.title : words.soFar}
         meta={headline(summary)}
         expanded={open}

@@ -1,10 +1,12 @@
 // After an incident is logged: whether the family has been told, and whom to call.
 import { canSee, isManager } from '@porchnote/core/access';
+import { getLocales } from 'expo-localization';
 import type { ReactElement } from 'react';
 
 import { useMe, useMembers, usePending } from '../../hooks';
 import type { Briefed } from '../../hooks/useBriefing';
 import { t } from '../../i18n';
+import { findTextsWithNumbers } from '../../lib/briefing/dial';
 import { namesOf } from '../../lib/format/people';
 import { orderContacts } from '../../lib/views/briefing';
 import { Notice, Text } from '../../ui';
@@ -19,7 +21,7 @@ export function IncidentSent({ job, info, noteId }: Briefed & { noteId: string }
     (member) => isManager(member) && canSee(member, job.item) && member.userId !== me.userId,
   );
   const parents = info.contacts.filter(({ kind }) => kind === 'parent');
-  const written = parents.length > 0 ? '' : info.contactsNote.trim() || info.emergencyNote.trim();
+  const texts = parents.length > 0 ? [] : findTextsWithNumbers(info, getLocales()[0].regionCode);
   const contacts = parents.length > 0 ? parents : orderContacts(info.contacts);
   return (
     <>
@@ -34,8 +36,8 @@ export function IncidentSent({ job, info, noteId }: Briefed & { noteId: string }
       {contacts.map((contact) => (
         <ContactRow key={contact.id} contact={contact} />
       ))}
-      <Written text={written} />
-      {contacts.length === 0 && !written && <Text tone="secondary">{words.noNumbers}</Text>}
+      <Written text={texts.join('\n\n')} />
+      {contacts.length + texts.length === 0 && <Text tone="secondary">{words.noNumbers}</Text>}
     </>
   );
 }

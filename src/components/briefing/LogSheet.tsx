@@ -10,16 +10,19 @@ import { z } from 'zod';
 
 import { useNewId, useNow, useSend } from '../../hooks';
 import type { Briefed } from '../../hooks/useBriefing';
+import { useHandBack } from '../../hooks/useHandBack';
 import { useHere } from '../../hooks/useHere';
 import { usePickPhotos, useQueuePhotos, type PickedPhoto } from '../../hooks/usePhotos';
 import { t } from '../../i18n';
 import { describeDay } from '../../lib/format/dates';
 import { toggled } from '../../lib/toggled';
+import { selectRecentMedicine } from '../../lib/views/handBack';
 import { placeOf } from '../../lib/views/job';
 import { logMoment } from '../../lib/views/routine';
 import { Button, Chip, ChipRow, Field, FormField, showToast, TimeField } from '../../ui';
 import { FormSheet } from '../care/FormSheet';
 import { PickedPhotos } from '../photos/PickedPhotos';
+import { MedicineCard } from './Facts';
 import { IncidentSent } from './IncidentSent';
 
 const entryFields = z.object({
@@ -28,6 +31,11 @@ const entryFields = z.object({
   time: field.clockTime.nullable(),
   body: z.string().trim().pipe(noteBody),
 });
+
+const TEXT_LABELS: Partial<Record<LogKind, string>> = {
+  medicine: t.briefing.log.medicineText,
+  incident: t.briefing.log.incidentText,
+};
 
 interface LogSheetProps extends Briefed {
   kind: LogKind;
@@ -38,12 +46,14 @@ export function LogSheet({ job, info, kind, onClose }: LogSheetProps): ReactElem
   const words = t.briefing.log;
   const { zone, today } = useHere();
   const now = useNow();
+  const medicine = selectRecentMedicine(useHandBack(job), now);
   const send = useSend();
   const pickPhotos = usePickPhotos();
   const queuePhotos = useQueuePhotos();
   const [id] = useState(useNewId());
   const [photos, setPhotos] = useState<PickedPhoto[]>([]);
   const [reported, setReported] = useState(false);
+  const [isTimeIncomplete, setIsTimeIncomplete] = useState(false);
   const onlyOne = info.people.length === 1 ? info.people.map((person) => person.id) : [];
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(entryFields),
@@ -54,6 +64,7 @@ export function LogSheet({ job, info, kind, onClose }: LogSheetProps): ReactElem
   const isIncident = kind === 'incident';
 
   const save = handleSubmit(async (entry) => {
+    if (isTimeIncomplete) return;
     await send({
       table: 'notes',
       op: 'insert',
@@ -80,16 +91,11 @@ export function LogSheet({ job, info, kind, onClose }: LogSheetProps): ReactElem
     setPhotos((held) => [...held, ...picked].slice(0, LIMITS.photos));
   };
 
-  // One sheet holds both stages, since iOS can't swap one sheet for another.
+  // One sheet holds both stages, since iOS can't swap one sheet for another. The second stage has no
+  // footer button, which a double tap on Save would press, hiding the phone numbers.
   if (reported) {
     return (
-      <FormSheet
-        title={words.incidentSaved}
-        testID="incident"
-        saveLabel={t.common.done}
-        onSave={onClose}
-        onClose={onClose}
-      >
+      <FormSheet title={words.incidentSaved} testID="incident" onClose={onClose}>
         <IncidentSent job={job} info={info} noteId={id} />
       </FormSheet>
     );
@@ -103,6 +109,9 @@ export function LogSheet({ job, info, kind, onClose }: LogSheetProps): ReactElem
       onSave={save}
       onClose={onClose}
     >
+      {kind === 'medicine' && (
+        <MedicineCard {...medicine} title={words.recentMedicine} testID="log-recent-medicine" />
+      )}
       {info.people.length > 0 && (
         <Field label={words.who} testID="log-for">
           <ChipRow label={words.who}>
@@ -127,13 +136,14 @@ export function LogSheet({ job, info, kind, onClose }: LogSheetProps): ReactElem
         }
         value={time.value ?? timeOf(now, zone)}
         onChange={(value) => time.onChange(value || null)}
+        onIncompleteChange={setIsTimeIncomplete}
         clearable={false}
         testID="log-time"
       />
       <FormField
         control={control}
         name="body"
-        label={isIncident ? words.incidentText : words.text}
+        label={TEXT_LABELS[kind] ?? words.text}
         limit={LIMITS.note}
         multiline
         testID="log-text"

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks';
 import { t } from '../../i18n';
 import { allergyLine, nameAndAge } from '../../lib/format/care';
+import { hasAllergyWarning } from '../../lib/views/briefing';
 import { space, useTheme } from '../../theme';
 import { Badge, Card, Row, Text } from '../../ui';
 import { ReadingSection, Written, type SectionProps } from './parts';
@@ -14,7 +15,7 @@ function Person({ person, index }: { person: PersonCard; index: number }): React
   const variant = useReadingSize();
   const { tint } = useTheme().person(index % 2 === 0 ? 1 : 3);
   const allergies = allergyLine(person);
-  const known = person.allergies.trim() !== '';
+  const isWarning = hasAllergyWarning(person);
   return (
     <Card testID={`person-${person.id}`} style={[styles.card, { backgroundColor: tint }]}>
       <Row justify="space-between">
@@ -23,14 +24,14 @@ function Person({ person, index }: { person: PersonCard; index: number }): React
         </Text>
         {person.isPet && <Badge tone="bare" icon="paw" text={t.care.person.pet} />}
       </Row>
-      {known && (
+      {isWarning && !!allergies && (
         <Text variant={variant} weight="medium" tone="alert">
           {allergies}
         </Text>
       )}
       <Written label={t.care.person.conditions} text={person.conditions} />
       <Written label={t.care.person.helps} text={person.helps} />
-      {!known && !!allergies && <Text variant="meta">{allergies}</Text>}
+      {!isWarning && !!allergies && <Text variant="meta">{allergies}</Text>}
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useClient, useHousehold } from '../../hooks';
+import { useClient, useFind, useHousehold } from '../../hooks';
 import type { Briefed } from '../../hooks/useBriefing';
 import { t } from '../../i18n';
 import { briefingSheet } from '../../lib/briefing/sheet';
@@ -11,9 +11,13 @@ export function PrintButton({ job, info }: Briefed): ReactElement {
   const { ports, now } = useClient();
   const { timeZone } = useHousehold();
   const { printer } = ports;
+  const notes = useFind('notes', 'itemId', job.item.id);
 
   const print = async (): Promise<void> => {
-    const html = briefingSheet(job, info, timeZone, now.getState());
+    const pinnedTexts = notes
+      .filter((note) => note.pinnedAt && !note.deletedAt)
+      .map(({ body }) => body);
+    const html = briefingSheet({ job, info, pinnedTexts }, timeZone, now.getState());
     if (!printer.sharePdf) return printer.print(html);
     const way = await choose({
       title: words.printOrShare,

@@ -2,6 +2,7 @@
 import { canWorkOn } from '@porchnote/core/access';
 import { LOG_KINDS, type LogKind } from '@porchnote/core/model';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useMe } from '../../hooks';
 import type { Briefed } from '../../hooks/useBriefing';
@@ -9,34 +10,59 @@ import { useHere } from '../../hooks/useHere';
 import { t } from '../../i18n';
 import { dayHasCome } from '../../lib/views/briefing';
 import { LOG_ICONS } from '../../lib/views/logKinds';
-import { Chip, ChipRow, Section } from '../../ui';
+import { space } from '../../theme';
+import { CardButton, Icon, Row, Section, Text } from '../../ui';
 import { LogSheet } from './LogSheet';
 
-/** `oneLine` takes less room, for someone who is unlikely to be the one logging. */
-export function QuickLog({
-  job,
-  info,
-  oneLine,
-}: Briefed & { oneLine?: boolean }): ReactElement | null {
-  const [open, setOpen] = useState<LogKind>();
+function LogKindButton({ kind, onPress }: { kind: LogKind; onPress: () => void }): ReactElement {
+  const label = t.notes.logKinds[kind];
+  const isIncident = kind === 'incident';
+  return (
+    <CardButton
+      tone={isIncident ? 'alert' : 'plain'}
+      label={t.briefing.log.add(label)}
+      testID={`log-${kind}`}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Icon name={LOG_ICONS[kind]} size={22} tone={isIncident ? 'alert' : 'primary'} />
+      <Text variant="row" tone={isIncident ? 'alert' : 'text'} centred style={styles.label}>
+        {label}
+      </Text>
+    </CardButton>
+  );
+}
+
+export function QuickLog({ job, info }: Briefed): ReactElement | null {
+  const [openKind, setOpenKind] = useState<LogKind>();
   const me = useMe();
   const here = useHere();
   if (!canWorkOn(me, job.item) || !dayHasCome(job, here)) return null;
   return (
     <Section title={t.briefing.log.title} testID="quick-log">
-      <ChipRow label={t.briefing.log.title} scroll={oneLine}>
+      <Row wrap align="stretch">
         {LOG_KINDS.map((kind) => (
-          <Chip
-            key={kind}
-            icon={LOG_ICONS[kind]}
-            label={t.notes.logKinds[kind]}
-            spokenLabel={t.briefing.log.add(t.notes.logKinds[kind])}
-            testID={`log-${kind}`}
-            onPress={() => setOpen(kind)}
-          />
+          <LogKindButton key={kind} kind={kind} onPress={() => setOpenKind(kind)} />
         ))}
-      </ChipRow>
-      {open && <LogSheet job={job} info={info} kind={open} onClose={() => setOpen(undefined)} />}
+      </Row>
+      {openKind && (
+        <LogSheet job={job} info={info} kind={openKind} onClose={() => setOpenKind(undefined)} />
+      )}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  // The width of the longest label, so that the buttons grow equally.
+  label: { minWidth: 68 },
+  // Three columns, or fewer when a scaled label is wider than `minWidth`.
+  button: {
+    flexGrow: 1,
+    minWidth: '31%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 0,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.sm,
+  },
+});

@@ -1,104 +1,103 @@
 import { canWorkOn } from '@porchnote/core/access';
-import { isOccurrenceOver } from '@porchnote/core/briefing';
+import { timingOf } from '@porchnote/core/schedule';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useMe, useNow } from '../../hooks';
+import { useIsOver } from '../../hooks/useBriefing';
+import { useHandBack } from '../../hooks/useHandBack';
 import { useHere } from '../../hooks/useHere';
 import { useDescribeTick, useSetStep, useStepTicks } from '../../hooks/useStepTicks';
 import { t } from '../../i18n';
-import { formatClock } from '../../lib/format/dates';
-import { dayHasCome } from '../../lib/views/briefing';
-import { orderSteps, routineStart, withTicks, type StepState } from '../../lib/views/routine';
+import { describeTiming } from '../../lib/format/dates';
+import { dayHasCome, hasEnded } from '../../lib/views/briefing';
+import { selectRecentMedicine } from '../../lib/views/handBack';
+import type { Job } from '../../lib/views/job';
+import {
+  canStartNextRound,
+  getLatestRounds,
+  getNextRoundId,
+  orderSteps,
+  routineStart,
+  type StepRound,
+} from '../../lib/views/routine';
 import { space } from '../../theme';
-import { Badge, Caption, Card, CheckMark, Column, Icon, Row, Text, Touchable } from '../../ui';
-import { PendingIcon } from '../sync/PendingIcon';
+import { Button, Caption, Card, confirm } from '../../ui';
+import { MedicineCard } from './Facts';
 import { CardLine, ReadingSection, Written, type SectionProps } from './parts';
-import { useReadingSize } from './readingSize';
+import { StepRow } from './StepRow';
 
-interface StepRowProps extends StepState {
-  isNext: boolean;
-  /** Left out for someone who only reads. */
-  onChange?: (done: boolean) => void;
-}
-
-function StepRow({ step, ticks, isNext, onChange }: StepRowProps): ReactElement {
-  const words = t.briefing;
-  const describe = useDescribeTick();
-  const done = ticks.length > 0;
-  const time = step.time && formatClock(step.time);
-  const records = ticks.map((tick) => {
-    const who =
-      tick.text === step.text ? describe(tick) : words.tickedAs(describe(tick), tick.text);
-    return { id: tick.id, text: step.isMedicine ? words.given(who) : who };
-  });
-  const content = (
-    <Row gap="md" style={styles.row}>
-      {onChange || done ? (
-        <CheckMark checked={done} />
-      ) : (
-        <Icon name="circle-small" size={26} tone="secondary" />
-      )}
-      <Column gap="none" fill>
-        <Row wrap>
-          {!!time && <Text tone="secondary">{time}</Text>}
-          {step.isMedicine && <Badge tone="alert" icon="pill" text={words.medicine} />}
-          {isNext && <Badge tone="primary" text={words.next} testID="next-step" />}
-        </Row>
-        <Text variant={useReadingSize()} weight="medium">
-          {step.text}
-        </Text>
-        {records.map(({ id, text }) => (
-          <Row key={id} gap="xs">
-            <Text tone={step.isMedicine && ticks.length > 1 ? 'alert' : 'done'}>{text}</Text>
-            <PendingIcon id={id} />
-          </Row>
-        ))}
-      </Column>
-    </Row>
-  );
-  const testID = `step-${step.id}`;
-  if (!onChange) return <Column testID={testID}>{content}</Column>;
-  const label = [
-    time,
-    step.isMedicine && words.medicine,
-    isNext && words.next,
-    step.text,
-    ...records.map(({ text }) => text),
-  ];
+/** Doses that no row of the routine shows: log entries, removed steps and earlier rounds. */
+function OtherDoses({ job, rounds }: { job: Job; rounds: StepRound[] }): ReactElement {
+  const { steps, entries } = selectRecentMedicine(useHandBack(job), useNow());
   return (
-    <Touchable
-      role="checkbox"
-      selected={done}
-      label={label.filter(Boolean).join(', ')}
-      testID={testID}
-      onPress={() => onChange(!done)}
-    >
-      {content}
-    </Touchable>
+    <MedicineCard
+      title={t.briefing.otherDoses}
+      steps={steps.filter(({ step }) => !rounds.some(({ roundId }) => roundId === step.id))}
+      entries={entries}
+      testID="other-doses"
+    />
   );
 }
 
 export function RoutineSection({ job, info, changed }: SectionProps): ReactElement {
   const here = useHere();
-  const allowed = canWorkOn(useMe(), job.item);
+  const now = useNow();
+  const canTick = canWorkOn(useMe(), job.item);
   const setStep = useSetStep(job);
-  const states = withTicks(orderSteps(info.steps, routineStart(job, here.zone)), useStepTicks(job));
-  const over = isOccurrenceOver(job.item, job.occurrence, here.zone, useNow());
-  const next = !over && dayHasCome(job, here) && states.find(({ ticks }) => ticks.length === 0);
+  const describeTick = useDescribeTick();
+  const steps = orderSteps(info.steps, routineStart(job, here.zone));
+  const rounds = getLatestRounds(steps, useStepTicks(job));
+  const isCurrent = !useIsOver(job) && dayHasCome(job, here);
+  const nextRound = isCurrent && rounds.find(({ ticks }) => ticks.length === 0);
+  const canTickAgain = canTick && isCurrent && !hasEnded(job, here.zone, now);
   const hasText = info.routinesNote.trim() !== '';
+
+  const startNextRound = async ({ step, roundId, ticks }: StepRound): Promise<void> => {
+    const words = t.briefing.tickAgain;
+    const isConfirmed = await confirm({
+      title: words.title,
+      message: words.message(step.text, t.schedule.list(ticks.map(describeTick))),
+      confirmLabel: words.confirm,
+    });
+    if (isConfirmed) await setStep({ ...step, id: getNextRoundId(roundId) }, true);
+  };
+
+  const renderRound = (round: StepRound): ReactElement => {
+    const { step, roundId, ticks } = round;
+    return (
+      <View key={step.id}>
+        <StepRow
+          step={step}
+          ticks={ticks}
+          isNext={round === nextRound}
+          onChange={canTick ? (done) => setStep({ ...step, id: roundId }, done) : undefined}
+        />
+        {canTickAgain && canStartNextRound(round, here.zone, now) && (
+          <Button
+            variant="tonal"
+            icon="repeat"
+            label={t.briefing.tickAgain.label}
+            testID={`tick-again-${step.id}`}
+            onPress={() => startNextRound(round)}
+            style={styles.tickAgain}
+          />
+        )}
+      </View>
+    );
+  };
+
   return (
     <>
-      <ReadingSection section="routines" changed={changed} empty={!hasText && states.length === 0}>
+      <ReadingSection section="routines" changed={changed} empty={!hasText && rounds.length === 0}>
+        {!!job.occurrence.day && (
+          <Caption icon="repeat" testID="routine-date">
+            {describeTiming(timingOf(job.item, job.occurrence, here.zone), here)}
+          </Caption>
+        )}
+        <OtherDoses job={job} rounds={rounds} />
         <Card rows>
-          {states.map((state) => (
-            <StepRow
-              key={state.step.id}
-              {...state}
-              isNext={state === next}
-              onChange={allowed ? (done) => setStep(state.step, done) : undefined}
-            />
-          ))}
+          {rounds.map(renderRound)}
           {hasText && (
             <CardLine>
               <Written text={info.routinesNote} />
@@ -106,7 +105,7 @@ export function RoutineSection({ job, info, changed }: SectionProps): ReactEleme
           )}
         </Card>
       </ReadingSection>
-      {!allowed && (
+      {!canTick && (
         <Caption icon="eye-outline" testID="briefing-read-only">
           {t.briefing.notAssigned}
         </Caption>
@@ -116,5 +115,5 @@ export function RoutineSection({ job, info, changed }: SectionProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, paddingHorizontal: space.lg, paddingVertical: 10 },
+  tickAgain: { marginHorizontal: space.lg, marginBottom: space.md },
 });

@@ -11,7 +11,8 @@ interface FormSheetProps {
   testID: string;
   dirty?: boolean;
   saveLabel?: string;
-  onSave: () => Promise<unknown> | void;
+  /** Without it the sheet has no footer. */
+  onSave?: () => Promise<unknown> | void;
   onClose: () => void;
   children: ReactNode;
 }
@@ -26,7 +27,7 @@ export function FormSheet({
   const save = async (): Promise<void> => {
     setFailure(undefined);
     try {
-      await onSave();
+      await onSave?.();
     } catch (error) {
       setFailure(errorMessage(error));
     }
@@ -35,10 +36,12 @@ export function FormSheet({
     <Sheet
       {...sheet}
       footer={
-        <>
-          {!!failure && <Notice tone="alert" text={failure} testID={`${sheet.testID}-error`} />}
-          <Button label={saveLabel} testID={`${sheet.testID}-save`} onPress={() => run(save)} />
-        </>
+        onSave && (
+          <>
+            {!!failure && <Notice tone="alert" text={failure} testID={`${sheet.testID}-error`} />}
+            <Button label={saveLabel} testID={`${sheet.testID}-save`} onPress={() => run(save)} />
+          </>
+        )
       }
     />
   );

@@ -11,9 +11,15 @@ import { dayOf } from '@porchnote/core/time';
 
 import { t } from '../../i18n';
 import { colours } from '../../theme/tokens';
-import { allergyLine, describeAllergies, nameAndAge, relationOf } from '../format/care';
+import {
+  allergyLine,
+  describeAllergies,
+  describeRemainingAllergies,
+  nameAndAge,
+  relationOf,
+} from '../format/care';
 import { describeMoment, describeTiming, formatClock } from '../format/dates';
-import { hasAllergyNotes, orderContacts } from '../views/briefing';
+import { hasAllergyWarning, orderContacts } from '../views/briefing';
 import type { Job } from '../views/job';
 import { orderSteps, routineStart } from '../views/routine';
 
@@ -55,6 +61,8 @@ section { margin-top: 12pt; }
 .pairs > .entry { border: 0; }
 .line { display: flex; gap: 7pt; align-items: baseline; }
 .line p { flex: 1; }
+.line > span { flex: none; }
+.contact { display: flex; flex-wrap: wrap; justify-content: space-between; column-gap: 7pt; }
 .box { flex: none; width: 10pt; height: 10pt; border: 1pt solid; border-radius: 2pt; }
 .soft { color: ${ink.secondary}; }
 .alert { color: ${ink.alert}; }
@@ -63,7 +71,11 @@ footer { margin-top: 12pt; font-size: 9pt; }`;
 /** Paper outlasts the day, so dates are written as seen from a day far from any event. */
 const NO_TODAY = '1000-01-01';
 
+/** With a longer contacts or routines text, the two sections take the full width in turn. */
+const MAX_COLUMN_TEXT_LENGTH = 600;
+
 const words = t.briefing;
+const SECTION_TITLES = { ...words.sections, needToKnow: t.items.needToKnow };
 
 function written(text: string, label?: string): Content {
   return text.trim() && tag('p', label ? tag('span.soft', `${label}: `) : null, text.trim());
@@ -73,20 +85,20 @@ function entry(...lines: Content[]): Content {
   return lines.some(Boolean) && tag('div.entry', lines);
 }
 
-function section(name: keyof typeof words.sections, ...entries: Content[]): Content {
-  return render(entries) && tag(`section.${name}`, tag('h2', words.sections[name]), entries);
+function section(name: keyof typeof SECTION_TITLES, ...entries: Content[]): Content {
+  return render(entries) && tag(`section.${name}`, tag('h2', SECTION_TITLES[name]), entries);
 }
 
 function contactEntry(contact: ContactCard): Content {
   const relation = relationOf(contact);
   const who = tag('p', tag('b', contact.name), relation && tag('span.soft', ` · ${relation}`));
-  return entry(tag('div.line', who, tag('b', contact.phone)));
+  return entry(tag('div.contact', who, tag('b', contact.phone)));
 }
 
 function personEntry(person: PersonCard, today: string): Content {
   return entry(
     tag('b', nameAndAge(person, today)),
-    tag(person.allergies.trim() ? 'p.alert' : 'p.soft', allergyLine(person)),
+    tag(hasAllergyWarning(person) ? 'p.alert' : 'p.soft', allergyLine(person)),
     written(person.conditions, t.care.person.conditions),
     written(person.helps, t.care.person.helps),
   );
@@ -97,16 +109,27 @@ function stepEntry({ time, text, isMedicine }: RoutineStep): Content {
   return entry(tag('div.line', tag('span.box'), time && tag('span.soft', formatClock(time)), what));
 }
 
-export function briefingSheet(job: Job, info: CaregiverInfo, zone: string, now: Instant): string {
+interface SheetContent {
+  job: Job;
+  info: CaregiverInfo;
+  pinnedTexts: readonly string[];
+}
+
+export function briefingSheet(
+  { job, info, pinnedTexts }: SheetContent,
+  zone: string,
+  now: Instant,
+): string {
   const onPaper = { zone, today: NO_TODAY };
   const address = info.address.trim();
   const emergency = section(
     'emergency',
     info.people
-      .filter(hasAllergyNotes)
+      .filter(hasAllergyWarning)
       .map((person) => entry(tag('b', describeAllergies(person)), written(person.allergyPlan))),
-    entry(written(info.emergencyNote)),
+    entry(...describeRemainingAllergies(info.people).map((line) => tag('p.soft', line))),
     entry(address && tag('p', tag('span.soft', `${words.address}: `), tag('b', address))),
+    entry(written(info.emergencyNote)),
   );
   const contacts = section(
     'contacts',
@@ -126,13 +149,21 @@ export function briefingSheet(job: Job, info: CaregiverInfo, zone: string, now: 
     orderSteps(info.steps, routineStart(job, zone)).map(stepEntry),
     entry(written(info.routinesNote)),
   );
+  const needToKnow = section(
+    'needToKnow',
+    [job.item.description, ...pinnedTexts].map((text) => entry(written(text))),
+  );
+  const fitsColumns = [info.contactsNote, info.routinesNote].every(
+    (text) => text.length <= MAX_COLUMN_TEXT_LENGTH,
+  );
   const body = tag(
     'body',
     tag('h1', job.item.title),
     tag('p.soft', describeTiming(timingOf(job.item, job.occurrence, zone), onPaper)),
     emergency,
-    tag('div.columns', contacts, routines),
+    tag(fitsColumns ? 'div.columns' : 'div', contacts, routines),
     people,
+    needToKnow,
     tag('footer.soft', words.sheet.printed(describeMoment(now, onPaper))),
   );
   const head = `<meta charset="utf-8">${render(tag('title', job.item.title))}<style>${STYLE}</style>`;

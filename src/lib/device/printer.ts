@@ -1,6 +1,8 @@
+import { File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { t } from '../../i18n';
 import type { Printer } from '../../ports/printer';
 
 /** In points. iOS ignores the page's own margins. */
@@ -15,7 +17,11 @@ export const phonePrinter: Printer = {
 
   async sharePdf(html, dialogTitle) {
     const { uri } = await printToFileAsync({ html, margins });
-    await shareAsync(uri, { dialogTitle, mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+    // expo-print generates a random file name, which the recipient would see. The fixed name also
+    // limits the cache to one PDF.
+    const pdf = new File(uri);
+    await pdf.move(new File(Paths.cache, t.briefing.sheet.fileName), { overwrite: true });
+    await shareAsync(pdf.uri, { dialogTitle, mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
   },
 };
 

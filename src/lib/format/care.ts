@@ -2,6 +2,7 @@ import type { ContactCard, Day, PersonCard } from '@porchnote/core/model';
 import { daysBetween } from '@porchnote/core/time';
 
 import { t } from '../../i18n';
+import { hasAllergyNotes, hasAllergyWarning } from '../views/briefing';
 
 function wholeMonths(from: Day, to: Day): number {
   const months = (day: Day): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
@@ -45,4 +46,17 @@ export function describeAllergies({ name, allergies }: PersonCard): string {
 export function allergyLine({ allergies, allergyPlan, isPet }: PersonCard): string {
   if (allergies.trim()) return t.briefing.allergies(allergies.trim());
   return isPet || allergyPlan.trim() ? '' : t.briefing.allergiesUnknown;
+}
+
+/** Lines for the people without an allergy warning, so that an omission is not read as "none". */
+export function describeRemainingAllergies(people: readonly PersonCard[]): string[] {
+  const withNone = people.filter((person) => hasAllergyNotes(person) && !hasAllergyWarning(person));
+  const unknownNames = people
+    .filter((person) => !person.isPet && !hasAllergyNotes(person))
+    .map(({ name }) => name);
+  const lines = withNone.map(describeAllergies);
+  if (unknownNames.length > 0) {
+    lines.push(t.briefing.allergiesUnknownFor(t.schedule.list(unknownNames)));
+  }
+  return lines;
 }

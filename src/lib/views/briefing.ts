@@ -1,6 +1,6 @@
 // Which events have a briefing, who has read it, and which ones matter today.
 import { canSee, isManager } from '@porchnote/core/access';
-import { changedSections } from '@porchnote/core/briefing';
+import { changedSections, isOccurrenceOver } from '@porchnote/core/briefing';
 import type {
   BriefingRead,
   CaregiverInfo,
@@ -18,7 +18,7 @@ import type { RowReader } from '@porchnote/core/tables';
 import { addDays, addMs, ascending, dayOf, HOUR_MS } from '@porchnote/core/time';
 
 import type { Here } from '../format/dates';
-import type { Job } from './job';
+import { jobsOf, type Job } from './job';
 
 export interface Reader {
   member: Membership;
@@ -45,6 +45,15 @@ export function briefingOf(rows: RowReader, item: Item): CaregiverInfo | undefin
 
 export function hasAllergyNotes(person: PersonCard): boolean {
   return Boolean(person.allergies.trim() || person.allergyPlan.trim());
+}
+
+/** Matches the whole field only, so that "None, except egg" still counts as an allergy. */
+const NO_ALLERGIES_PATTERN = /^(none|none known|no known allergies)\.?$/i;
+
+/** False if both allergy fields are empty, or `allergies` only states that there are none. */
+export function hasAllergyWarning(person: PersonCard): boolean {
+  if (person.allergyPlan.trim()) return true;
+  return hasAllergyNotes(person) && !NO_ALLERGIES_PATTERN.test(person.allergies.trim());
 }
 
 export function lastEdit(info: CaregiverInfo): { at: Instant; by: string } | undefined {
@@ -94,6 +103,31 @@ export function hasEnded({ item, occurrence }: Job, zone: string, now: Instant):
   const timing = timingOf(item, occurrence, zone);
   const finish = finishOf({ ...timing, allDay: timing.allDay || !timing.end }, zone);
   return occurrence.status === 'done' || (finish !== null && finish <= now);
+}
+
+/** If `job` is an ended date of a series, returns the later date that is now current, if any. */
+export function findSupersedingJob(
+  rows: RowReader,
+  job: Job,
+  here: Here,
+  now: Instant,
+): Job | undefined {
+  const { day } = job.occurrence;
+  if (!day || !hasEnded(job, here.zone, now)) return undefined;
+  return jobsOf(rows, job.item)
+    .filter((other) => (other.occurrence.day ?? '') > day && dayHasCome(other, here))
+    .filter(({ item, occurrence }) => !isOccurrenceOver(item, occurrence, here.zone, now))
+    .pop();
+}
+
+/**
+ * The job whose briefing the editor loads. An edit applies to the upcoming dates of a series, so it
+ * must not start from the outdated briefing or assignees of a past date.
+ */
+export function resolveEditableJob(rows: RowReader, job: Job, zone: string, now: Instant): Job {
+  const isOver = ({ item, occurrence }: Job): boolean =>
+    isOccurrenceOver(item, occurrence, zone, now);
+  return isOver(job) ? (jobsOf(rows, job.item).find((other) => !isOver(other)) ?? job) : job;
 }
 
 /** Long enough for a tick made offline to arrive and be noticed. */

@@ -1,6 +1,6 @@
 // What happened during one occurrence of an event.
 import type { Instant, LogKind, Note, RoutineStep, StepTick } from '@porchnote/core/model';
-import { ascending } from '@porchnote/core/time';
+import { addMs, ascending, DAY_MS } from '@porchnote/core/time';
 
 import { tickedSteps, type StepState } from './routine';
 
@@ -41,6 +41,24 @@ export function summarise(
       .sort((a, b) => ascending(a.loggedAt ?? a.createdAt, b.loggedAt ?? b.createdAt)),
     withPhotos: notes.filter(
       (note) => note.photoCount > 0 && (note.logKind || note.createdAt >= (start ?? '')),
+    ),
+  };
+}
+
+export interface MedicineRecords {
+  steps: StepState[];
+  entries: LogEntry[];
+}
+
+/** The medicine steps that are still unticked, and the doses ticked or logged in the last 24 hours. */
+export function selectRecentMedicine(summary: HandBackSummary, now: Instant): MedicineRecords {
+  const since = addMs(now, -DAY_MS);
+  return {
+    steps: summary.medicine.filter(
+      ({ ticks }) => ticks.length === 0 || ticks.some(({ tickedAt }) => tickedAt >= since),
+    ),
+    entries: summary.log.filter(
+      (entry) => entry.logKind === 'medicine' && (entry.loggedAt ?? entry.createdAt) >= since,
     ),
   };
 }

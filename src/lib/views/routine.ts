@@ -1,5 +1,6 @@
 // A briefing's routine: the order of its steps, what was ticked, and when a log entry happened.
 import { isOccurrenceOver } from '@porchnote/core/briefing';
+import { derivedId } from '@porchnote/core/ids';
 import type { ClockTime, Instant, RoutineStep, StepTick } from '@porchnote/core/model';
 import { finishOf, timingOf } from '@porchnote/core/schedule';
 import {
@@ -22,6 +23,17 @@ export interface StepState {
   ticks: StepTick[];
 }
 
+/**
+ * On an event of several days a step can be ticked again each day. Every such round has its own
+ * `stepId`, so that only ticks of the same round count as a double dose.
+ */
+export interface StepRound extends StepState {
+  /** The `stepId` of `ticks`. For the first round it is `step.id`. */
+  roundId: string;
+}
+
+/** Longer than an overnight event, and short enough for a daily step that was ticked late. */
+const MIN_ROUND_INTERVAL_MS = 18 * HOUR_MS;
 /** People round up when they say what time it is. */
 const LOG_AHEAD_MS = 30 * MINUTE_MS;
 /** How far outside its hours an event's log may still reach. */
@@ -63,12 +75,28 @@ export function tickedSteps(ticks: readonly StepTick[]): StepState[] {
   return [...states.values()];
 }
 
-export function withTicks(steps: readonly RoutineStep[], ticks: readonly StepTick[]): StepState[] {
-  const ticked = tickedSteps(ticks);
-  return steps.map((step) => ({
-    step,
-    ticks: ticked.find((state) => state.step.id === step.id)?.ticks ?? [],
-  }));
+export function getNextRoundId(roundId: string): string {
+  return derivedId('stepRound', roundId);
+}
+
+/** Each step with the ticks of its latest round. */
+export function getLatestRounds(
+  steps: readonly RoutineStep[],
+  ticks: readonly StepTick[],
+): StepRound[] {
+  const ticksByRoundId = new Map(tickedSteps(ticks).map((state) => [state.step.id, state.ticks]));
+  return steps.map((step) => {
+    let roundId = step.id;
+    while (ticksByRoundId.has(getNextRoundId(roundId))) roundId = getNextRoundId(roundId);
+    return { step, roundId, ticks: ticksByRoundId.get(roundId) ?? [] };
+  });
+}
+
+export function canStartNextRound({ ticks }: StepState, zone: string, now: Instant): boolean {
+  const lastTickedAt = ticks.at(-1)?.tickedAt;
+  if (!lastTickedAt) return false;
+  const isLaterDay = dayOf(lastTickedAt, zone) < dayOf(now, zone);
+  return isLaterDay && addMs(lastTickedAt, MIN_ROUND_INTERVAL_MS) <= now;
 }
 
 export function doubleDoses(ticks: readonly StepTick[]): StepState[] {
