@@ -55,9 +55,15 @@ function useCardForm<Values extends FieldValues>(
   };
 }
 
-export function usePersonForm(person: PersonCard | undefined): CareForm<PersonValues> {
+interface PersonForm extends CareForm<PersonValues> {
+  /** While it is set, `save` does nothing. */
+  setIsDateIncomplete: (isIncomplete: boolean) => void;
+}
+
+export function usePersonForm(person: PersonCard | undefined): PersonForm {
   const table = 'carePeople';
-  return useCardForm<PersonValues>(
+  const [isDateIncomplete, setIsDateIncomplete] = useState(false);
+  const form = useCardForm<PersonValues>(
     zodResolver(personFields),
     person ?? { ...PERSON_DEFAULTS, name: '' },
     (id, values, changed) =>
@@ -65,6 +71,14 @@ export function usePersonForm(person: PersonCard | undefined): CareForm<PersonVa
         ? { table, op: 'update', payload: { ...changed, id } }
         : { table, op: 'insert', payload: { ...values, id } },
   );
+  return {
+    ...form,
+    invalid: form.invalid || isDateIncomplete,
+    setIsDateIncomplete,
+    async save(onSaved) {
+      if (!isDateIncomplete) await form.save(onSaved);
+    },
+  };
 }
 
 /** A new contact of a given `kind` starts with the name that it most likely has. */

@@ -80,10 +80,14 @@ export const care = {
       'In a hurry? Paste your message into Emergency, Contacts or Routines. The rest is optional.',
     undated:
       'This event has no date, so it can’t carry people, contacts or the address: they stay up to date only until an event is over. The texts and steps work without one.',
+    restored: 'Your unsaved changes from last time are back. Check them, then save.',
     addDate: 'Give it a date',
     pasteHere: 'Type or paste a message',
     over: 'This event is over, so it keeps the people, contacts and address as they were then.',
-    repeats: 'This briefing is for every upcoming date of the event.',
+    repeats:
+      'This briefing is for every upcoming date. A date that someone else covers has its own copy.',
+    noEnd:
+      'With no end time, changes to people and contacts stop reaching this event 12 hours after it starts.',
 
     caregiver: 'Caregiver',
     people: 'In their care',
@@ -94,6 +98,7 @@ export const care = {
       backup: 'Backup adult',
       poison: 'Poison control',
     },
+    checkNumbers: 'Check or edit the numbers',
     suggested: (what: string): string => `Add to the briefing: ${what}`,
     allergiesFor: (name: string): string => `${name}’s allergies`,
     allergiesPrompt: 'Pick who they look after, and their allergies come along.',

@@ -1,4 +1,4 @@
-import { at, byId, byText, expect, expectAccessible, test } from './fixtures';
+import { at, byId, byText, expect, expectAccessible, test, untilInstalled } from './fixtures';
 import { nightOut } from './nightOut';
 
 const addEvent = (owner, fields) =>
@@ -141,4 +141,54 @@ test('managers keep the lists from Settings, and a helper can’t open them', as
     .toMatchObject({ address: '9 Elm Street', contacts: [{ name: 'Maya' }] });
   const sitter = await open(family.helper, '/care');
   await expect(byId(sitter, 'care-unavailable')).toContainText('for the owner and copilots');
+});
+
+test('typed text stays when another manager changes the event’s kind', async ({ family, open }) => {
+  const itemId = await addEvent(family.owner, { startAt: at(1, '19:00') });
+  const page = await open(family.owner, `/item/${itemId}/briefing/edit`);
+  await byId(page, 'briefing-routinesNote').fill('Two stories');
+  await family.copilot.write('items', 'update', { id: itemId, kind: 'task' });
+  // A later change, whose arrival proves that the changed kind has synced.
+  const personId = await family.copilot.insert('carePeople', { name: 'Eli' });
+  await expect(byId(page, `pick-${personId}`)).toBeVisible();
+  await expect(byId(page, 'briefing-routinesNote')).toHaveValue('Two stories');
+});
+
+test('an open person form shows an allergy that another manager adds', async ({ family, open }) => {
+  const id = await family.owner.insert('carePeople', { name: 'Eli', allergies: 'Peanuts' });
+  const page = await open(family.owner, `/care/person/${id}`);
+  await byId(page, 'person-allergies').fill('Peanuts, egg');
+  await family.copilot.write('carePeople', 'update', { id, allergies: 'Peanuts, sesame' });
+  await expect(byId(page, 'remote-edit-allergies')).toContainText('Peanuts, sesame');
+});
+
+test('an unsaved briefing survives an offline restart, until it is discarded', async ({
+  family,
+  open,
+}) => {
+  const itemId = await addEvent(family.owner, { startAt: at(1, '19:00') });
+  const page = await open(family.owner, `/item/${itemId}/briefing/edit`);
+  page.on('dialog', (dialog) => dialog.accept());
+  await byId(page, 'briefing-routinesNote').fill('Two stories');
+  await untilInstalled(page);
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(byId(page, 'briefing-routinesNote')).toHaveValue('Two stories');
+
+  await byId(page, 'briefing-editor-close').click();
+  await byId(page, 'confirm-yes').click();
+  await byId(page, 'item-open').click();
+  await byId(page, 'briefing-write').click();
+  await expect(byId(page, 'briefing-routinesNote')).toHaveValue('');
+});
+
+test('a step with a half-typed time is not saved without it', async ({ family, open }) => {
+  const itemId = await addEvent(family.owner, {});
+  const page = await open(family.owner, `/item/${itemId}/briefing/edit`);
+  await byId(page, 'add-step').click();
+  await byId(page, 'step-text').fill('Inhaler');
+  await byId(page, 'step-time').pressSequentially('08');
+  await byId(page, 'step-sheet-save').click();
+  await expect(byId(page, 'step-time-error')).toBeVisible();
+  await expect(page.getByTestId('edit-step-0')).toHaveCount(0);
 });

@@ -47,8 +47,10 @@ function DatesNotice({ job }: { job: Job }): ReactElement | null {
       />
     );
   }
+  if (over) return <Notice text={words.over} testID="briefing-over" />;
   if (job.item.recurrence) return <Caption icon="repeat">{words.repeats}</Caption>;
-  return over ? <Notice text={words.over} testID="briefing-over" /> : null;
+  const hasEnd = job.item.allDay || job.item.endAt !== null;
+  return hasEnd ? null : <Caption icon="clock-outline">{words.noEnd}</Caption>;
 }
 
 export function BriefingEditor({ job }: { job: Job }): ReactElement {
@@ -68,6 +70,9 @@ export function BriefingEditor({ job }: { job: Job }): ReactElement {
       problem={Object.keys(draft.errors).length > 0 ? t.care.checkFields : undefined}
       onSave={async () => (await draft.save()) && guard.leave()}
     >
+      {draft.isRestored && (
+        <Notice icon="history" text={words.restored} testID="briefing-restored" />
+      )}
       {isNew && <StartFromEarlier {...form} />}
       <DatesNotice job={job} />
       <CaregiverPicker {...form} />

@@ -5,7 +5,7 @@ import { useController, type Control } from 'react-hook-form';
 
 import { useContactForm, type ContactValues } from '../../hooks/useCareForms';
 import { t } from '../../i18n';
-import { Chip, ChipRow, Field, FormField } from '../../ui';
+import { Chip, ChipRow, Field, FormField, Text } from '../../ui';
 import { CareEditor } from './CareEditor';
 import { FormSheet } from './FormSheet';
 
@@ -80,21 +80,24 @@ export function ContactEditor({
 }
 
 interface ContactSheetProps {
-  kind: ContactCard['kind'];
+  contact?: ContactCard;
+  /** The initial kind of a new contact. */
+  kind?: ContactCard['kind'];
   onSaved: (id: string) => void;
   onClose: () => void;
 }
 
-export function ContactSheet({ kind, onSaved, onClose }: ContactSheetProps): ReactElement {
-  const { control, dirty, save } = useContactForm(undefined, kind);
+export function ContactSheet({ contact, kind, onSaved, onClose }: ContactSheetProps): ReactElement {
+  const { control, dirty, save } = useContactForm(contact, kind);
   return (
     <FormSheet
-      title={words.add}
+      title={contact?.name ?? words.add}
       testID="contact-sheet"
       dirty={dirty}
       onSave={() => save(onSaved)}
       onClose={onClose}
     >
+      {contact && <Text variant="meta">{t.care.spreads}</Text>}
       <ContactFields control={control} />
     </FormSheet>
   );

@@ -4,12 +4,48 @@ import { useState, type ReactElement } from 'react';
 import { useAll } from '../../hooks';
 import type { BriefingDraft } from '../../hooks/useBriefingDraft';
 import { t } from '../../i18n';
-import { describeAllergies } from '../../lib/format/care';
+import { allergyLine } from '../../lib/format/care';
 import { toggled } from '../../lib/toggled';
-import { byName, hasAllergyNotes } from '../../lib/views/briefing';
+import { byName, hasAllergyNotes, hasAllergyWarning } from '../../lib/views/briefing';
 import { Card, Chip, ChipRow, Icon, ListRow, Section, Text } from '../../ui';
 import { CardLine } from '../briefing/parts';
 import { PersonSheet } from './PersonForm';
+
+/** Previews what the caregiver will read about `person`, so that outdated details get noticed. */
+function PersonRow({ person, onEdit }: { person: PersonCard; onEdit: () => void }): ReactElement {
+  const allergies = allergyLine(person);
+  const details = [person.allergyPlan, person.conditions, person.helps]
+    .map((text) => text.trim())
+    .filter(Boolean);
+  const meta = (
+    <>
+      {!!allergies && (
+        <Text
+          variant="meta"
+          weight="medium"
+          tone={hasAllergyWarning(person) ? 'alert' : 'secondary'}
+        >
+          {allergies}
+        </Text>
+      )}
+      {details.map((text, index) => (
+        <Text key={index} variant="meta" numberOfLines={2}>
+          {text}
+        </Text>
+      ))}
+    </>
+  );
+  return (
+    <ListRow
+      title={person.name}
+      meta={meta}
+      label={[person.name, allergies, ...details].filter(Boolean).join(', ')}
+      trailing={<Icon name="pencil-outline" size={20} tone="secondary" />}
+      testID={`edit-person-${person.id}`}
+      onPress={onEdit}
+    />
+  );
+}
 
 export function PeoplePicker({ draft }: { draft: BriefingDraft }): ReactElement {
   const words = t.care.editor;
@@ -59,16 +95,8 @@ export function PeoplePicker({ draft }: { draft: BriefingDraft }): ReactElement 
           </ChipRow>
           {picked.length === 0 && <Text variant="meta">{words.allergiesPrompt}</Text>}
         </CardLine>
-        {picked.filter(hasAllergyNotes).map((person) => (
-          <ListRow
-            key={person.id}
-            title={describeAllergies(person)}
-            meta={person.allergyPlan}
-            tone="alert"
-            trailing={<Icon name="pencil-outline" size={20} tone="secondary" />}
-            testID={`edit-allergies-${person.id}`}
-            onPress={() => setEditing({ person })}
-          />
+        {picked.map((person) => (
+          <PersonRow key={person.id} person={person} onEdit={() => setEditing({ person })} />
         ))}
       </Card>
       {editing && (

@@ -1,11 +1,12 @@
 import { LIMITS } from '@porchnote/core/limits';
 import type { PersonCard } from '@porchnote/core/model';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 
+import { useMe, useRow } from '../../hooks';
 import { usePersonForm, type PersonValues } from '../../hooks/useCareForms';
 import { t } from '../../i18n';
-import { Chip, ChipRow, DateField, FormField, Text } from '../../ui';
+import { Chip, ChipRow, Column, DateField, FormField, Notice, Text } from '../../ui';
 import { CareEditor } from './CareEditor';
 import { FormSheet } from './FormSheet';
 
@@ -17,7 +18,37 @@ const TEXTS = [
   { name: 'helps', hint: words.helpsHint },
 ] as const;
 
-function PersonFields({ control }: { control: Control<PersonValues> }): ReactElement {
+interface RemoteEditNoticeProps {
+  personId: string;
+  name: (typeof TEXTS)[number]['name'];
+}
+
+/** Shows an edit by another manager that arrived after the form opened, and that Save could replace. */
+function RemoteEditNotice({ personId, name }: RemoteEditNoticeProps): ReactElement | null {
+  const { userId } = useMe();
+  const person = useRow('carePeople', personId);
+  const [initialText] = useState(person?.[name]);
+  if (!person || person[name] === initialText || person.edits[name]?.by === userId) return null;
+  return (
+    <Notice
+      title={t.care.editor.changedMeanwhile}
+      text={person[name] || t.care.editor.nowEmpty}
+      testID={`remote-edit-${name}`}
+    />
+  );
+}
+
+interface PersonFieldsProps {
+  control: Control<PersonValues>;
+  personId: string | undefined;
+  onDateIncompleteChange: (isIncomplete: boolean) => void;
+}
+
+function PersonFields({
+  control,
+  personId,
+  onDateIncompleteChange,
+}: PersonFieldsProps): ReactElement {
   const { field: isPet } = useController({ control, name: 'isPet' });
   const { field: born, fieldState } = useController({ control, name: 'birthDate' });
   return (
@@ -53,25 +84,28 @@ function PersonFields({ control }: { control: Control<PersonValues> }): ReactEle
         value={born.value ?? ''}
         onChange={(day) => born.onChange(day || null)}
         error={fieldState.error?.message}
+        onIncompleteChange={onDateIncompleteChange}
         testID="person-birthDate"
       />
       {TEXTS.map((text) => (
-        <FormField
-          key={text.name}
-          {...text}
-          control={control}
-          label={words[text.name]}
-          limit={LIMITS.careText}
-          multiline
-          testID={`person-${text.name}`}
-        />
+        <Column key={text.name} gap="xs">
+          <FormField
+            {...text}
+            control={control}
+            label={words[text.name]}
+            limit={LIMITS.careText}
+            multiline
+            testID={`person-${text.name}`}
+          />
+          {!!personId && <RemoteEditNotice personId={personId} name={text.name} />}
+        </Column>
       ))}
     </>
   );
 }
 
 export function PersonEditor({ person }: { person?: PersonCard }): ReactElement {
-  const { control, ...form } = usePersonForm(person);
+  const { control, setIsDateIncomplete, ...form } = usePersonForm(person);
   return (
     <CareEditor
       title={t.sync.pages.PersonEditor}
@@ -80,7 +114,11 @@ export function PersonEditor({ person }: { person?: PersonCard }): ReactElement 
       row={person}
       {...form}
     >
-      <PersonFields control={control} />
+      <PersonFields
+        control={control}
+        personId={person?.id}
+        onDateIncompleteChange={setIsDateIncomplete}
+      />
     </CareEditor>
   );
 }
@@ -92,7 +130,7 @@ interface PersonSheetProps {
 }
 
 export function PersonSheet({ person, onSaved, onClose }: PersonSheetProps): ReactElement {
-  const { control, dirty, save } = usePersonForm(person);
+  const { control, dirty, save, setIsDateIncomplete } = usePersonForm(person);
   return (
     <FormSheet
       title={person?.name ?? words.add}
@@ -102,7 +140,11 @@ export function PersonSheet({ person, onSaved, onClose }: PersonSheetProps): Rea
       onClose={onClose}
     >
       {person && <Text variant="meta">{t.care.spreads}</Text>}
-      <PersonFields control={control} />
+      <PersonFields
+        control={control}
+        personId={person?.id}
+        onDateIncompleteChange={setIsDateIncomplete}
+      />
     </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { LIMITS } from '@porchnote/core/limits';
 import type { RoutineStep } from '@porchnote/core/model';
 import { stepFields } from '@porchnote/core/ops/briefing';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { t } from '../../i18n';
@@ -23,13 +23,17 @@ export function StepSheet({ step, onDone, onClose }: StepSheetProps): ReactEleme
   });
   const { field: time } = useController({ control, name: 'time' });
   const { field: isMedicine } = useController({ control, name: 'isMedicine' });
+  const [isTimeIncomplete, setIsTimeIncomplete] = useState(false);
+  const save = handleSubmit((values) => {
+    if (!isTimeIncomplete) onDone(values);
+  });
   return (
     <FormSheet
       title={step.text ? words.edit : words.add}
       testID="step-sheet"
       dirty={formState.isDirty}
       saveLabel={t.common.done}
-      onSave={handleSubmit(onDone)}
+      onSave={save}
       onClose={onClose}
     >
       <FormField
@@ -44,6 +48,7 @@ export function StepSheet({ step, onDone, onClose }: StepSheetProps): ReactEleme
         label={words.time}
         value={time.value ?? ''}
         onChange={(value) => time.onChange(value || null)}
+        onIncompleteChange={setIsTimeIncomplete}
         testID="step-time"
       />
       <Row>
