@@ -78,6 +78,26 @@ test('refresh tokens rotate, survive a lost reply, and end at sign-out', async (
   expect((await post('/auth/refresh', third)).status).toBe(401);
 });
 
+test('an access token that was already verified still expires', async () => {
+  const { session } = await signUp(server);
+  const getStatus = async () =>
+    (await call(server, 'GET', '/me', undefined, session.accessToken)).status;
+  expect(await getStatus()).toBe(200);
+  server.clock.advance(2 * HOUR_MS);
+  expect(await getStatus()).toBe(401);
+});
+
+test('concurrent requests are each checked against their own session', async () => {
+  const [active, ended] = await Promise.all([signUp(server), signUp(server)]);
+  await post('/auth/sign-out', ended.session);
+  const replies = await Promise.all(
+    [active, ended, active, ended].map(({ session }) =>
+      call(server, 'GET', '/me', undefined, session.accessToken),
+    ),
+  );
+  expect(replies.map(({ status }) => status)).toEqual([200, 401, 200, 401]);
+});
+
 test('a new password needs the old one or a fresh code, and signs other devices out', async () => {
   const tablet = await signUp(server, 'Maya', { password });
   const phone = await signUp(server, 'Maya', { email: tablet.email });

@@ -1,6 +1,7 @@
 // All that depends on AUTH_SECRET. Each use has a key of its own, derived from it.
 import { createHmac, hkdfSync, subtle, type webcrypto } from 'node:crypto';
 import type { Instant } from '@porchnote/core/model';
+import { toInstant } from '@porchnote/core/time';
 import { EncryptJWT, errors, jwtDecrypt, jwtVerify, SignJWT } from 'jose';
 import type { Clock, Mail } from '../ports';
 
@@ -8,6 +9,10 @@ import type { Clock, Mail } from '../ports';
 export interface Caller {
   userId: string;
   sessionId: string;
+}
+
+export interface AccessClaims extends Caller {
+  expiresAt: Instant;
 }
 
 function unlessRefused(error: unknown): undefined {
@@ -43,14 +48,16 @@ export class Secrets {
       .sign(await this.signingKey);
   }
 
-  async readAccess(token: string): Promise<Caller | undefined> {
+  async readAccess(token: string): Promise<AccessClaims | undefined> {
     const options = { algorithms: ['HS256'], currentDate: new Date(this.clock.now()) };
-    const read = await jwtVerify<{ sub: string; sid: string }>(
+    const read = await jwtVerify<{ sub: string; sid: string; exp: number }>(
       token,
       await this.signingKey,
       options,
     ).catch(unlessRefused);
-    return read && { userId: read.payload.sub, sessionId: read.payload.sid };
+    if (!read) return undefined;
+    const { sub, sid, exp } = read.payload;
+    return { userId: sub, sessionId: sid, expiresAt: toInstant(exp * 1000) };
   }
 
   seal(mail: Mail, expiresAt: Instant): Promise<string> {

@@ -3,11 +3,11 @@ import type { Caller } from '../adapters/secrets';
 import type { Services } from '../services';
 
 export function signedIn({
-  signIn,
+  authenticator,
 }: Services): MiddlewareHandler<{ Variables: { caller: Caller } }> {
   return async (c, next) => {
     const [, token = ''] = /^Bearer +(\S+)$/i.exec(c.req.header('Authorization') ?? '') ?? [];
-    c.set('caller', await signIn.authenticate(token));
+    c.set('caller', await authenticator.authenticateToken(token));
     await next();
   };
 }

@@ -1,5 +1,6 @@
 import type { Clock } from '../ports';
 import { AccountService } from './accounts/account';
+import { Authenticator } from './accounts/authenticator';
 import { SignInService } from './accounts/signIn';
 import type { Deps } from './deps';
 import { HouseholdService } from './households';
@@ -11,6 +12,7 @@ import { SyncService } from './sync';
 
 /** All that routes can reach. */
 export interface Services {
+  authenticator: Authenticator;
   signIn: SignInService;
   account: AccountService;
   households: HouseholdService;
@@ -26,6 +28,7 @@ export interface Services {
 
 export function createServices(deps: Deps): Services {
   return {
+    authenticator: new Authenticator(deps),
     signIn: new SignInService(deps),
     account: new AccountService(deps),
     households: new HouseholdService(deps),

@@ -69,15 +69,6 @@ export class SignInService {
     await db.transaction((connection) => sessions.endSessionHolding(connection, tokenHash));
   }
 
-  /** The session is looked up every time, so ending it takes effect at once. */
-  async authenticate(accessToken: string): Promise<Caller> {
-    const caller = await this.deps.secrets.readAccess(accessToken);
-    if (!caller) throw signedOut();
-    const users = await sessions.sessionUsers(this.deps.db, [caller.sessionId]);
-    if (users.get(caller.sessionId) !== caller.userId) throw signedOut();
-    return caller;
-  }
-
   private async byCode(
     { email, displayName = '', password }: VerifyRequest,
     code: string,
