@@ -1,29 +1,15 @@
 // Rows in memory. A list keeps its identity until one of its rows changes, so screens and caches
 // can compare by reference, and a write costs the same in a household of any size.
 import type { AnyRow, Rows, TableName } from './model';
+import { RowGroup } from './rowGroup';
 import type { LookupKey, RowReader } from './tables';
 
 const NONE: readonly never[] = [];
 
-class Group {
-  readonly byId = new Map<string, AnyRow>();
-  private cached: readonly AnyRow[] | null = null;
-
-  get list(): readonly AnyRow[] {
-    return (this.cached ??= [...this.byId.values()]);
-  }
-
-  write(id: string, row: AnyRow | undefined): void {
-    if (row) this.byId.set(id, row);
-    else this.byId.delete(id);
-    this.cached = null;
-  }
-}
-
 type GroupOf = (row: AnyRow) => string | null;
 
 class Index {
-  readonly groups = new Map<string, Group>();
+  readonly groups = new Map<string, RowGroup>();
 
   constructor(private readonly groupOf: GroupOf) {}
 
@@ -31,15 +17,16 @@ class Index {
     const from = before && this.groupOf(before);
     const to = after && this.groupOf(after);
     if (from && from !== to) this.groups.get(from)?.write(id, undefined);
-    if (!to) return;
+    if (!after || !to) return;
     let group = this.groups.get(to);
-    if (!group) this.groups.set(to, (group = new Group()));
-    group.write(id, after);
+    if (!group) this.groups.set(to, (group = new RowGroup()));
+    if (from === to) group.write(id, after);
+    else group.append(after);
   }
 }
 
 interface Table {
-  rows: Group;
+  rows: RowGroup;
   indexes: Map<string, Index>;
   /** For each feed, the rows written since it was last read, as they were before that. */
   feeds: Map<string, AnyRow | undefined>[];
@@ -55,7 +42,7 @@ export class RowStore implements RowReader {
   private readonly tables: Partial<Record<TableName, Table>> = {};
 
   get<T extends TableName>(table: T, id: string): Rows[T] | undefined {
-    return this.table(table).rows.byId.get(id) as Rows[T] | undefined;
+    return this.table(table).rows.get(id) as Rows[T] | undefined;
   }
 
   all<T extends TableName>(table: T): readonly Rows[T][] {
@@ -80,7 +67,7 @@ export class RowStore implements RowReader {
   /** Stores a row, or removes it when given none. */
   write<T extends TableName>(table: T, id: string, row: Rows[T] | undefined): void {
     const { rows, indexes, feeds } = this.table(table);
-    const before = rows.byId.get(id);
+    const before = rows.get(id);
     if (before === row) return;
     rows.write(id, row);
     for (const index of indexes.values()) index.move(id, before, row);
@@ -111,12 +98,12 @@ export class RowStore implements RowReader {
     let index = indexes.get(name);
     if (!index) {
       indexes.set(name, (index = new Index(groupOf)));
-      for (const row of rows.byId.values()) index.move(row.id, undefined, row);
+      for (const row of rows.list) index.move(row.id, undefined, row);
     }
     return index;
   }
 
   private table(name: TableName): Table {
-    return (this.tables[name] ??= { rows: new Group(), indexes: new Map(), feeds: [] });
+    return (this.tables[name] ??= { rows: new RowGroup(), indexes: new Map(), feeds: [] });
   }
 }

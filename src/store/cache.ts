@@ -3,11 +3,12 @@
 // What keeps the disk right: no shard is ever older than the stored cursor. A shard that is newer
 // does no harm, because the next pull repeats changes that it already has. So the cursor goes with
 // the last shards of a save, and a tab never writes over the work of one that is further ahead.
-import type { AnyRow, Instant, TableName } from '@porchnote/core/model';
+import type { AnyRow, Instant, Note, TableName } from '@porchnote/core/model';
+import type { RowGroup } from '@porchnote/core/rowGroup';
 import { TABLE_NAMES, TABLES } from '@porchnote/core/tables';
 import { z } from 'zod';
 
-import { Shards, type Shard } from './shards';
+import { Shards } from './shards';
 import type { Shelf } from './shelf';
 
 export interface Checkpoint {
@@ -30,11 +31,16 @@ const manifestSchema = z.object({
   cursor: z.string(),
   syncedAt: z.iso.datetime(),
   shardCounts: z.record(z.enum(TABLE_NAMES), z.int().min(1).max(65_536)),
+  hasUnreadSnapshot: z.boolean().default(false),
 });
 
 type Manifest = z.infer<typeof manifestSchema>;
 
 const MANIFEST_KEY = 'manifest';
+/** A copy of the unread notes, so that Today can list them before the notes table has loaded. */
+const UNREAD_SNAPSHOT_KEY = 'unread';
+/** Bounds the snapshot's cost at start-up. With more unread notes than this, none is stored. */
+const MAX_UNREAD_SNAPSHOT_LENGTH = 200;
 /** Shards handled between two chances for a tap. Before the first screen nobody is tapping. */
 const SHARDS_AT_ONCE = { atStart: 256, inBackground: 16 };
 
@@ -60,14 +66,13 @@ export class Cache {
   /** Another tab has written shards, which may hold rows that this tab never received. */
   private hasForeignShards = false;
 
-  constructor(private readonly shelf: Shelf) {}
+  constructor(
+    private readonly shelf: Shelf,
+    private readonly getUnreadNotes: () => readonly Note[],
+  ) {}
 
   get(table: TableName, id: string): AnyRow | undefined {
     return this.tables[table].get(id);
-  }
-
-  all(table: TableName): AnyRow[] {
-    return this.tables[table].all();
   }
 
   write(table: TableName, id: string, row: AnyRow | undefined): void {
@@ -79,29 +84,33 @@ export class Cache {
   async open(): Promise<Checkpoint | undefined> {
     const manifest = await this.readManifest();
     if (!manifest) return undefined;
-    for (const table of TABLE_NAMES) this.tables[table].spreadOver(manifest.shardCounts[table]);
+    for (const table of TABLE_NAMES) this.tables[table].resize(manifest.shardCounts[table]);
     this.base = manifest.cursor;
     return manifest;
   }
 
   /** Reads the late tables or the others, a few shards at a time. Rejects if one is damaged. */
   async load(late: boolean, onRows: (rows: [TableName, AnyRow[]][]) => void): Promise<void> {
-    const wanted = TABLE_NAMES.filter((table) => !!TABLES[table].late === late).flatMap((table) =>
-      shardKeys(table, this.tables[table].list.length).map((key) => ({ table, key })),
+    const pending = TABLE_NAMES.filter((table) => !!TABLES[table].late === late).flatMap((table) =>
+      shardKeys(table, this.tables[table].list.length).map((key, index) => ({ table, key, index })),
     );
-    while (wanted.length > 0 && !this.shelf.isClosed()) {
-      const step = wanted.splice(0, SHARDS_AT_ONCE[late ? 'inBackground' : 'atStart']);
-      const values = await this.shelf.read(step.map(({ key }) => key));
-      const loaded = step.map(({ table, key }, index): [TableName, AnyRow[]] => {
-        const rows = values[index];
-        if (!isRowList(rows)) throw new Error(`The cached shard ${key} is damaged.`);
-        return [table, rows];
+    while (pending.length > 0 && !this.shelf.isClosed()) {
+      const batch = pending.splice(0, SHARDS_AT_ONCE[late ? 'inBackground' : 'atStart']);
+      const values = await this.shelf.read(batch.map(({ key }) => key));
+      const shards = batch.map((shard, position) => {
+        const rows = values[position];
+        if (!isRowList(rows)) throw new Error(`The cached shard ${shard.key} is damaged.`);
+        return { ...shard, rows };
       });
-      for (const [table, rows] of loaded) {
-        for (const row of rows) this.tables[table].write(row.id, row);
-      }
-      onRows(loaded);
+      for (const { table, index, rows } of shards) this.tables[table].loadShard(index, rows);
+      onRows(shards.map(({ table, rows }) => [table, rows]));
     }
+  }
+
+  /** Undefined if no snapshot is stored, or if it is corrupt. */
+  async readUnreadSnapshot(): Promise<Note[] | undefined> {
+    const [value] = await this.shelf.read([UNREAD_SNAPSHOT_KEY]);
+    return isRowList(value) ? (value as Note[]) : undefined;
   }
 
   /** Marks the end of a pull: the rows written so far are complete up to its cursor. */
@@ -154,7 +163,7 @@ export class Cache {
     for (const { table, id } of pulls.flatMap(({ touched }) => touched)) {
       changed[table].add(this.tables[table].indexOf(id));
     }
-    const due: [string, Shard][] = [];
+    const due: [string, RowGroup][] = [];
     const outgrown: string[] = [];
     for (const table of TABLE_NAMES) {
       const [had, count] = [stored?.shardCounts[table] ?? 0, shardCounts[table]];
@@ -164,14 +173,26 @@ export class Cache {
         due.push([shardKey(table, count, index), shard]);
       });
     }
-    const nextStep = (): [string, AnyRow[]][] =>
-      due.splice(0, SHARDS_AT_ONCE.inBackground).map(([key, shard]) => [key, [...shard.values()]]);
+    const nextStep = (): [string, readonly AnyRow[]][] =>
+      due.splice(0, SHARDS_AT_ONCE.inBackground).map(([key, shard]) => [key, shard.list]);
     while (due.length > SHARDS_AT_ONCE.inBackground) await this.shelf.write(nextStep());
+    const snapshot = this.createUnreadSnapshot();
+    const isSnapshotStale = stored?.hasUnreadSnapshot
+      ? !snapshot || changed.notes.size > 0
+      : !!snapshot;
     await this.shelf.write([
       ...nextStep(),
-      [MANIFEST_KEY, { ...at, shardCounts }],
+      ...(isSnapshotStale ? [[UNREAD_SNAPSHOT_KEY, snapshot] as const] : []),
+      [MANIFEST_KEY, { ...at, shardCounts, hasUnreadSnapshot: !!snapshot }],
       ...outgrown.map((key) => [key, undefined] as const),
     ]);
+  }
+
+  private createUnreadSnapshot(): AnyRow[] | undefined {
+    const notes = this.getUnreadNotes();
+    if (notes.length > MAX_UNREAD_SNAPSHOT_LENGTH) return undefined;
+    // `notes` have unsent ops applied, and the cache stores only confirmed rows.
+    return notes.flatMap(({ id }) => this.get('notes', id) ?? []);
   }
 
   private async readManifest(): Promise<Manifest | undefined> {

@@ -1,5 +1,5 @@
 // What the screens read: a household's confirmed rows, with its unsettled ops applied on top.
-import type { TableName } from '@porchnote/core/model';
+import type { Note, TableName } from '@porchnote/core/model';
 import { applyOp, type Outcome } from '@porchnote/core/ops/apply';
 import { RowStore } from '@porchnote/core/rowStore';
 import { TABLES } from '@porchnote/core/tables';
@@ -10,6 +10,8 @@ import type { Queued } from './outbox';
 
 export class View {
   readonly rows = new RowStore();
+  /** Shown in place of the confirmed notes that have not loaded yet, from the next `rebase` on. */
+  preloadedNotes: readonly Note[] = [];
   /** The rows that differ from the confirmed ones. */
   private overlaid: { table: TableName; id: string }[] = [];
   /** For each applied op, the ids of the rows and items that wear a clock until it is sent. */
@@ -46,6 +48,11 @@ export class View {
     this.overlaid = [];
     this.marks.clear();
     change?.();
+    for (const note of this.preloadedNotes) {
+      if (this.rows.get('notes', note.id)) continue;
+      this.rows.write('notes', note.id, note);
+      this.overlaid.push({ table: 'notes', id: note.id });
+    }
     for (const op of ops) this.apply(op);
   }
 

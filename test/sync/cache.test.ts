@@ -185,3 +185,66 @@ test('a tab that lags behind does not write its older rows over the other tab’
   await app.sync();
   await expectConverged(app);
 });
+
+/** Restarts `app` offline. Reads of the notes table block until `finishLoading` is called. */
+async function restartWithNotesBlocked(app) {
+  const { storage, network } = app.device;
+  network.setOnline(false);
+  app.client.stop();
+  const notesRead = gate();
+  const read = storage.read.bind(storage);
+  storage.read = async (keys) => {
+    if (keys.some((key) => key.includes('/notes/'))) await notesRead.opened;
+    return read(keys);
+  };
+  const restarted = await launch(app.device);
+  const finishLoading = () => {
+    notesRead.open();
+    return restarted.home().loaded;
+  };
+  return { restarted, finishLoading };
+}
+
+/** Dan's cache holds one note of his own and one unread note from Maya. */
+async function createUnreadNote() {
+  const { maya, dan, itemId } = await parents(world);
+  await dan.send(addNote(itemId, 'Own'));
+  await dan.sync();
+  const insertion = addNote(itemId, 'Not yet read');
+  await maya.send(insertion);
+  await maya.sync();
+  await dan.sync();
+  return { maya, dan, itemId, noteId: insertion.payload.id };
+}
+
+test('unread notes are loaded before the notes table', async () => {
+  const { dan, itemId } = await createUnreadNote();
+  const { restarted } = await restartWithNotesBlocked(dan);
+  expect(restarted.state()).toMatchObject({ unreadLoaded: true, lateLoaded: false });
+  expect(restarted.notes(itemId)).toEqual(['Not yet read']);
+});
+
+test('a preloaded note remains after the notes table has loaded', async () => {
+  const { dan } = await createUnreadNote();
+  const { restarted, finishLoading } = await restartWithNotesBlocked(dan);
+  await finishLoading();
+  expect(restarted.everyRow()).toEqual(dan.everyRow());
+});
+
+test('a note that was read is not preloaded', async () => {
+  const { dan, itemId, noteId } = await createUnreadNote();
+  await dan.send({ table: 'notes', op: 'see', payload: { ids: [noteId] } });
+  await dan.sync();
+  const { restarted } = await restartWithNotesBlocked(dan);
+  expect(restarted.notes(itemId)).toEqual([]);
+});
+
+test('no note is preloaded when more than 200 are unread', async () => {
+  const { maya, dan, itemId } = await createUnreadNote();
+  await maya.send(...Array.from({ length: 200 }, (_, index) => addNote(itemId, `Note ${index}`)));
+  await maya.sync();
+  await dan.sync();
+  const { restarted } = await restartWithNotesBlocked(dan);
+  expect(restarted.state().unreadLoaded).toBe(false);
+  expect(restarted.notes(itemId)).toEqual([]);
+});

@@ -50,7 +50,7 @@ export class Pull {
 
   private removeTheRest(): void {
     for (const table of TABLE_NAMES) {
-      for (const row of this.cache.all(table)) {
+      for (const row of this.rows.all(table)) {
         if (!this.brought.has(row)) this.write(table, row.id, undefined);
       }
     }

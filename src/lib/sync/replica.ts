@@ -1,7 +1,7 @@
 // One household on this device: its rows, and the three jobs that keep them in step. Sending,
 // pulling and saving each run alone, so a long or failing one never holds up the others.
 import type { SyncPage } from '@porchnote/core/api';
-import type { Instant } from '@porchnote/core/model';
+import type { Instant, Membership, Note } from '@porchnote/core/model';
 import type { Change } from '@porchnote/core/ops/apply';
 import type { RowStore } from '@porchnote/core/rowStore';
 import { toInstant } from '@porchnote/core/time';
@@ -13,6 +13,7 @@ import type { Queued } from '../../store/outbox';
 import type { Shelf } from '../../store/shelf';
 import { View } from '../../store/view';
 import { ignore, isRefusal, plainWords, ReadableError, storageFailure } from '../errors';
+import { unreadNotes } from '../views/unread';
 import type { RowChange, SyncContext } from './context';
 import { Job } from './job';
 import { isReadMark } from './opTraits';
@@ -27,6 +28,8 @@ export interface ReplicaState {
   firstSyncDone: boolean;
   /** Notes and the other late tables are all there. */
   lateLoaded: boolean;
+  /** Every unread note is in `rows`. This can be true before `lateLoaded`. */
+  unreadLoaded: boolean;
   /** When it was last known to be up to date, on the device's clock. */
   syncedAt: Instant | null;
   /** The rows that have unsent ops, and their items. */
@@ -41,6 +44,7 @@ export class Replica {
     ready: false,
     firstSyncDone: false,
     lateLoaded: false,
+    unreadLoaded: false,
     syncedAt: null,
     pendingIds: new Set(),
     pendingCount: 0,
@@ -64,7 +68,7 @@ export class Replica {
     private readonly context: SyncContext,
     private readonly shelf: Shelf,
   ) {
-    this.cache = new Cache(shelf);
+    this.cache = new Cache(shelf, () => this.getUnreadNotes());
     this.view = new View(this.cache, context.userId);
     this.rows = this.view.rows;
     this.jobs = {
@@ -122,16 +126,33 @@ export class Replica {
   private async loadEarly(): Promise<string | undefined> {
     const stored = await this.cache.open();
     if (!stored) return undefined;
-    await this.loadTables(false);
-    this.publish({ ready: this.canBeDrawn(), firstSyncDone: true, syncedAt: stored.syncedAt });
+    const [snapshot] = await Promise.all([this.cache.readUnreadSnapshot(), this.loadTables(false)]);
+    const ready = this.canBeDrawn();
+    if (ready && snapshot) this.setPreloadedNotes(snapshot);
+    this.publish({
+      ready,
+      firstSyncDone: true,
+      unreadLoaded: ready && !!snapshot,
+      syncedAt: stored.syncedAt,
+    });
     return stored.cursor;
   }
 
   private async loadLate(cursor: string | undefined): Promise<void> {
     if (!cursor || !this.canBeDrawn()) return;
-    await this.loadTables(true);
-    this.cursor = cursor;
-    this.publish({ lateLoaded: true });
+    try {
+      await this.loadTables(true);
+      this.cursor = cursor;
+    } finally {
+      const isLoaded = this.cursor !== undefined;
+      this.setPreloadedNotes([]);
+      this.publish({ lateLoaded: isLoaded, unreadLoaded: isLoaded });
+    }
+  }
+
+  private setPreloadedNotes(notes: readonly Note[]): void {
+    this.view.preloadedNotes = notes;
+    this.rebase();
   }
 
   private loadTables(late: boolean): Promise<void> {
@@ -189,7 +210,7 @@ export class Replica {
     pull.nextPage = page.nextPage;
     if (!page.nextPage) {
       const syncedAt = toInstant(this.context.clock.now());
-      progress = { syncedAt, firstSyncDone: true, lateLoaded: true };
+      progress = { syncedAt, firstSyncDone: true, lateLoaded: true, unreadLoaded: true };
       this.unfinished = undefined;
       this.cursor = page.cursor;
       this.cache.commit({ cursor: page.cursor, syncedAt }, pull);
@@ -219,9 +240,17 @@ export class Replica {
     this.view.rebase(this.context.outbox.of(this.id), change);
   }
 
+  private findOwnMembership(): Membership | undefined {
+    return this.rows.all('memberships').find(({ userId }) => userId === this.context.userId);
+  }
+
+  private getUnreadNotes(): readonly Note[] {
+    const membership = this.findOwnMembership();
+    return membership ? unreadNotes(this.rows, membership) : [];
+  }
+
   private canBeDrawn(): boolean {
-    const isMember = this.rows.all('memberships').some((m) => m.userId === this.context.userId);
-    return isMember && this.rows.get('households', this.id) !== undefined;
+    return !!this.findOwnMembership() && !!this.rows.get('households', this.id);
   }
 
   private pending(): Pick<ReplicaState, 'pendingIds' | 'pendingCount'> {
