@@ -1,14 +1,17 @@
 import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
+import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '../../backend/src/settings';
 import { findPostgres, runSql, withDatabase } from '../../dev/database';
-import { call } from '../support/client';
+import { call, createFamily } from '../support/client';
 import { startTestServer } from '../support/server';
 import { createSurroundings } from '../support/surroundings';
+import { until } from '../support/until';
 
 test('every missing or wrong setting is named', () => {
   const env = {
@@ -72,6 +75,49 @@ test('a database whose encoding cannot store all of Unicode is rejected', async 
   await expect(startTestServer({ settings: { databaseUrl } })).rejects.toThrow(
     'DATABASE_URL: The database encoding is LATIN1.',
   );
+});
+
+test('the server runs with a database owner that has no other privilege', async ({ skip }) => {
+  const adminUrl = await findPostgres();
+  const [{ is_superuser: isSuperuser }] = await runSql(adminUrl, 'show is_superuser');
+  skip(isSuperuser === 'off', 'Every other test already runs with an unprivileged login.');
+  const name = `porchnote_test_${randomBytes(6).toString('hex')}`;
+  const password = randomBytes(16).toString('hex');
+  await runSql(adminUrl, `create role ${name} login password '${password}'`);
+  await runSql(
+    adminUrl,
+    `create database ${name} owner ${name} template template0 encoding 'UTF8'`,
+  );
+  onTestFinished(async () => {
+    await runSql(adminUrl, `drop database ${name} with (force)`);
+    await runSql(adminUrl, `drop role ${name}`);
+  });
+  // Unix sockets usually authenticate by OS user, so a password login needs TCP.
+  const { host, port } = new pg.Client(adminUrl);
+  const tcpHost = host.startsWith('/') ? 'localhost' : host;
+  const databaseUrl = `postgres://${name}:${password}@${tcpHost}:${port}/${name}`;
+  const canConnect = await runSql(databaseUrl, 'select').then(Boolean, () => false);
+  skip(!canConnect, 'PostgreSQL accepts no password login over TCP.');
+
+  const server = await startTestServer({ settings: { databaseUrl } });
+  onTestFinished(server.stop);
+  const { owner, helper } = await createFamily(server);
+  await owner.insert('items', { title: 'Hidden' });
+  await owner.insert('items', { title: 'Assigned', assigneeIds: [helper.id] });
+
+  expect((await helper.sync()).changes.items).toMatchObject([{ title: 'Assigned' }]);
+});
+
+test('a client that disconnects mid-request is not logged as a server error', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.stop);
+  const headers = { 'Content-Length': 100, Expect: '100-continue' };
+  const upload = request(`${server.url}/auth/code`, { method: 'POST', headers });
+  upload.on('error', () => {}).once('continue', () => upload.destroy());
+
+  await until('the request log', () => server.logs.some((line) => line.includes('/auth/code')));
+
+  expect(server.errors()).toEqual([]);
 });
 
 test('two servers can migrate together, and none starts without row security', async () => {
