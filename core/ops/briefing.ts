@@ -3,12 +3,14 @@ import { z } from 'zod';
 import { canSee, maySpread } from '../access';
 import { isEventOver } from '../briefing';
 import * as field from '../fields';
+import { carriedId, occurrenceId } from '../ids';
 import { LIMITS } from '../limits';
 import { BRIEFING_SECTIONS, BRIEFING_TEXTS } from '../model';
 import type { CaregiverInfo, Item, RoutineStep } from '../model';
 import { partsOf } from '../schedule';
 import { readsDifferently, withCopies } from './briefingCopies';
-import { briefingReadId } from './carry';
+import { briefingReadId, carryStepTick } from './carry';
+import { findCover } from './coverLink';
 import { byId, managedItem, visibleItem, workableItem } from './guards';
 import { Merge } from './merge';
 import { locateOccurrence, markStarted, onOccurrence } from './occurrences';
@@ -135,8 +137,10 @@ export const stepTickRules = {
     (tx, { id, itemId, step, ...ref }) => {
       const existing = tx.get('stepTicks', id);
       if (existing) return void workableItem(tx, existing.itemId);
-      const occurrence = locateOccurrence(tx, visibleItem(tx, itemId), ref);
-      tx.put('stepTicks', {
+      const item = visibleItem(tx, itemId);
+      const cover = ref.day ? findCover(tx, occurrenceId(item, ref.day)) : undefined;
+      const occurrence = cover?.coveredOccurrence ?? locateOccurrence(tx, item, ref);
+      const tick = tx.put('stepTicks', {
         id,
         householdId: tx.householdId,
         itemId: workableItem(tx, occurrence.itemId).id,
@@ -148,11 +152,15 @@ export const stepTickRules = {
         tickedAt: tx.at,
       });
       markStarted(tx, occurrence);
+      if (cover) carryStepTick(tx, tick, cover.coveringItem);
     },
   ),
 
   delete: rule(byId, (tx, { id }) => {
-    workableItem(tx, tx.need('stepTicks', id).itemId);
+    const tick = tx.need('stepTicks', id);
+    workableItem(tx, tick.itemId);
     tx.remove('stepTicks', id);
+    const cover = findCover(tx, tick.occurrenceId);
+    if (cover) tx.deriveRemoval('stepTicks', carriedId(cover.coveringItem.id, id));
   }),
 };

@@ -1,6 +1,6 @@
 // Copies an item's context to an item that takes over some of its days.
 import { carriedId, derivedId, occurrenceId } from '../ids';
-import type { Attachment, ChecklistEntry, Item, Note, Occurrence } from '../model';
+import type { Attachment, ChecklistEntry, Item, Note, Occurrence, StepTick } from '../model';
 import { partsOf } from '../schedule';
 import { withCopies } from './briefingCopies';
 import type { Transaction } from './transaction';
@@ -59,12 +59,19 @@ export function checklistTickId(occurrence: string, entryKey: string): string {
   return derivedId('tick', occurrence, entryKey);
 }
 
+export function carryStepTick(tx: Transaction, tick: StepTick, to: Item): void {
+  const id = carriedId(to.id, tick.id);
+  tx.derive('stepTicks', { ...tick, id, itemId: to.id, occurrenceId: occurrenceId(to, null) });
+}
+
+export function carryLogEntry(tx: Transaction, note: Note, to: Item): void {
+  carryNote(tx, { ...note, occurrenceId: occurrenceId(to, null), day: null }, to);
+}
+
 /** Someone who takes a date over midway sees what was done already, medicine above all. */
 export function carryTicks(tx: Transaction, from: Occurrence, to: Item): void {
   const place = { itemId: to.id, occurrenceId: occurrenceId(to, null) };
-  for (const tick of tx.find('stepTicks', 'occurrenceId', from.id)) {
-    tx.derive('stepTicks', { ...tick, ...place, id: carriedId(to.id, tick.id) });
-  }
+  for (const tick of tx.find('stepTicks', 'occurrenceId', from.id)) carryStepTick(tx, tick, to);
   for (const tick of tx.find('checklistTicks', 'occurrenceId', from.id)) {
     const id = checklistTickId(place.occurrenceId, tick.entryKey);
     tx.derive('checklistTicks', { ...tick, ...place, id });
@@ -75,7 +82,7 @@ export function carryTicks(tx: Transaction, from: Occurrence, to: Item): void {
 export function carryMedicineLog(tx: Transaction, from: Occurrence, to: Item): void {
   for (const note of tx.find('notes', 'itemId', from.itemId)) {
     if (note.occurrenceId !== from.id || note.logKind !== 'medicine' || note.deletedAt) continue;
-    carryNote(tx, { ...note, occurrenceId: occurrenceId(to, null), day: null }, to);
+    carryLogEntry(tx, note, to);
   }
 }
 

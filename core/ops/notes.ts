@@ -5,7 +5,8 @@ import { occurrenceId, seriesKey } from '../ids';
 import { LIMITS } from '../limits';
 import { LOG_KINDS, type Item, type Note } from '../model';
 import { partHolding, partsOf } from '../schedule';
-import { carryNote } from './carry';
+import { carryLogEntry, carryNote } from './carry';
+import { findCover } from './coverLink';
 import { byId, requireManager, workableItem } from './guards';
 import { Merge } from './merge';
 import { onOccurrence } from './occurrences';
@@ -156,6 +157,8 @@ export const noteRules = {
       requireContent(note);
       tx.put('notes', { ...note, mentionIds: mention(tx, item, note, rest.mentionIds ?? []) });
       if (logKind === 'incident') tx.alerts.push({ kind: 'incident', itemId: item.id, noteId: id });
+      const cover = logKind === 'medicine' && note.occurrenceId && findCover(tx, note.occurrenceId);
+      if (cover) carryLogEntry(tx, note, cover.coveringItem);
     },
   ),
 

@@ -17,6 +17,7 @@ import {
 import { dayOf, earlier, later } from '../time';
 import { logItemEdit } from './activity';
 import { carryBriefing, carryContext, carryMedicineLog, carryTicks } from './carry';
+import { linkCover } from './coverLink';
 import { reexpand } from './expansion';
 import { managedItem } from './guards';
 import { createItem, itemFields, itemPatch, patchedItem, scheduleChanged } from './items';
@@ -178,6 +179,7 @@ export const seriesRules = {
       carryBriefing(tx, source, item);
       carryTicks(tx, occurrence, item);
       carryMedicineLog(tx, occurrence, item);
+      linkCover(tx, { coveredOccurrence: occurrence, coveringItem: item });
       saveOccurrence(tx, source, { ...occurrence, status: 'skipped' });
     },
   ),

@@ -1,0 +1,45 @@
+// Links a covered occurrence to the event that replaced it, so that a dose recorded offline on the
+// original date still reaches the new caregiver. The link is the new event's "assigned to" activity,
+// whose id derives from the occurrence's id. Neither item's readers learn the other item's id.
+import { maySpread } from '../access';
+import { derivedId, occurrenceId } from '../ids';
+import type { Item, Occurrence } from '../model';
+import type { Transaction } from './transaction';
+
+export interface Cover {
+  coveredOccurrence: Occurrence;
+  coveringItem: Item;
+}
+
+function getLinkId(coveredOccurrenceId: string): string {
+  return derivedId('cover', coveredOccurrenceId);
+}
+
+export function linkCover(tx: Transaction, { coveredOccurrence, coveringItem }: Cover): void {
+  const { id: itemId, kind, assigneeIds } = coveringItem;
+  if (!tx.context.isServer || kind !== 'event' || assigneeIds.length === 0) return;
+  tx.derive('activities', {
+    id: getLinkId(coveredOccurrence.id),
+    householdId: tx.householdId,
+    itemId,
+    occurrenceId: occurrenceId(coveringItem, null),
+    day: null,
+    actorId: tx.actor.userId,
+    kind: 'edited',
+    moved: null,
+    reassigned: { from: [], to: assigneeIds },
+    described: false,
+    createdAt: tx.at,
+  });
+}
+
+/** Undefined if the occurrence is not covered, or `maySpread` forbids copying to its cover. */
+export function findCover(tx: Transaction, coveredOccurrenceId: string): Cover | undefined {
+  const coveredOccurrence = tx.get('occurrences', coveredOccurrenceId);
+  if (coveredOccurrence?.status !== 'skipped') return undefined;
+  const link = tx.get('activities', getLinkId(coveredOccurrenceId));
+  const coveringItem = link && tx.get('items', link.itemId);
+  if (!coveringItem || coveringItem.deletedAt) return undefined;
+  const source = tx.need('items', coveredOccurrence.itemId);
+  return maySpread(source, coveringItem) ? { coveredOccurrence, coveringItem } : undefined;
+}
