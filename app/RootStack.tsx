@@ -3,8 +3,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useOptionalSession } from '../src/hooks';
 import { AcceptInviteScreen } from './entry/AcceptInviteScreen';
 import { SetupScreen } from './entry/SetupScreen';
+import { SignInCodeScreen } from './entry/SignInCodeScreen';
 import { SignInScreen } from './entry/SignInScreen';
 import { householdLayout } from './HouseholdGate';
 import type { StackParams } from './routes';
@@ -30,6 +32,8 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator<StackParams>();
 
 export function RootStack({ signedIn }: { signedIn: boolean }): ReactElement {
+  // A new user has a session, but `signedIn` stays false until they have entered a name on SignIn.
+  const hasSession = useOptionalSession() !== null;
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {signedIn ? (
@@ -66,7 +70,16 @@ export function RootStack({ signedIn }: { signedIn: boolean }): ReactElement {
           <Stack.Screen name="Unsent" getComponent={() => UnsentScreen} />
         </>
       ) : (
-        <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+        <>
+          <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+          {!hasSession && (
+            <Stack.Screen
+              name="SignInCode"
+              getComponent={() => SignInCodeScreen}
+              options={{ animation: 'fade' }}
+            />
+          )}
+        </>
       )}
       <Stack.Screen name="AcceptInvite" getComponent={() => AcceptInviteScreen} />
     </Stack.Navigator>

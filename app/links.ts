@@ -1,5 +1,5 @@
 // Every screen has a path, which serves as its URL and its porchnote:// link.
-import { day } from '@porchnote/core/fields';
+import { day, email } from '@porchnote/core/fields';
 import { BRIEFING_TEXTS, CONTACT_KINDS, KINDS } from '@porchnote/core/model';
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { z } from 'zod';
@@ -22,6 +22,10 @@ const config: LinkingOptions<StackParams>['config'] = {
   initialRouteName: 'Tabs',
   screens: {
     SignIn: 'sign-in',
+    SignInCode: {
+      path: 'sign-in/code',
+      parse: { email: checked(email), forgot: checked(z.stringbool()) },
+    },
     Setup: 'setup',
     AcceptInvite: 'invite/:token',
     Tabs: {
@@ -76,6 +80,12 @@ export function screensFor(path: string, signedIn: boolean): LinkState {
   if (target.name === 'SignIn') {
     const next = (target.params as StackParams['SignIn'])?.next;
     return signedIn ? screensFor(next ?? '', true) : { routes: [target] };
+  }
+  if (target.name === 'SignInCode') {
+    const params: Partial<StackParams['SignInCode']> = target.params ?? {};
+    if (signedIn) return screensFor(params.next ?? '', true);
+    const addressStep = { name: 'SignIn', params: params.next ? { next: params.next } : undefined };
+    return { routes: params.email ? [addressStep, target] : [addressStep] };
   }
   if (signedIn) return state;
   const signIn = { name: 'SignIn', params: { next: path } };

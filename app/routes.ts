@@ -8,6 +8,8 @@ export type TabParams = Record<'Today' | 'Calendar' | 'Lists' | 'Settings', unde
 export type StackParams = {
   /** `next` is the path to open once signed in. */
   SignIn: { next?: string } | undefined;
+  /** `forgot` asks for a new password along with the code. */
+  SignInCode: { email: string; forgot?: boolean; next?: string };
   Setup: undefined;
   AcceptInvite: { token: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;

@@ -54,6 +54,18 @@ test('acceptance 1: setup from empty', async ({ open, server }) => {
   ]);
 });
 
+test('the code step survives a reload, with the link that led to it', async ({ open, server }) => {
+  const maya = await signUp(server, 'Maya');
+  await maya.createHousehold();
+  const page = await open(null, '/members');
+  await enter(page, 'sign-in-email', maya.email);
+  await expect(page).toHaveURL(/sign-in\/code/);
+  await page.reload();
+  await byId(page, 'sign-in-code').fill(await server.mailbox.code(maya.email));
+  await expect(byId(page, 'members')).toContainText('Maya (you)');
+  await expect(page).toHaveURL('/members');
+});
+
 test('a forgotten password is replaced with a code, which signs other devices out', async ({
   open,
   server,

@@ -31,6 +31,14 @@ test('Sign in takes an address and a code, and opens Today', async () => {
   expect(await screen.findByText('Nothing planned')).toBeOnTheScreen();
 });
 
+test('Sign in finds the code in a pasted subject line', async () => {
+  await family.openApp(null);
+  await type('sign-in-email', 'maya@example.com');
+  await press('sign-in-submit');
+  await type('sign-in-code', '123456 is your Porchnote code');
+  expect(await screen.findByText('Nothing planned')).toBeOnTheScreen();
+});
+
 test('Today shows an item as it arrives, and ticks it off', async () => {
   await family.openApp(family.mayaId);
   await settled(() => family.insert('items', { title: 'Bins out', dueAt: at('19:00') }));

@@ -26,7 +26,12 @@ import { SubmitButton } from './SubmitButton';
 
 const words = t.entry.code;
 
-const codeOnly = z.object({ code: field.signInCode, password: z.string() });
+/** Also accepts the code inside pasted text, such as the e-mail's subject line. */
+const codeInput = z
+  .string()
+  .transform((text) => /\b\d{6}\b/.exec(text)?.[0] ?? text)
+  .pipe(field.signInCode);
+const codeOnly = z.object({ code: codeInput, password: z.string() });
 const withNewPassword = codeOnly.extend({ password: field.password });
 
 export interface SentCode {
@@ -34,7 +39,7 @@ export interface SentCode {
   forgot: boolean;
 }
 
-/** The steps share one route, so Android's back button would otherwise leave them all. */
+/** The Password screen shows this step in place, where the back button would pop the whole route. */
 function useAndroidBack(onBack: () => void): void {
   const focused = useIsFocused();
   useEffect(() => {
@@ -70,7 +75,7 @@ export function CodeStep({
   const afterCode = forgot ? () => form.setFocus('password') : submission.submit;
   const onWholeCode = useEffectEvent(afterCode);
   const typed = useWatch({ control: form.control, name: 'code' });
-  const wholeCode = field.signInCode.safeParse(typed).data;
+  const wholeCode = codeInput.safeParse(typed).data;
   useEffect(() => {
     if (wholeCode) onWholeCode();
   }, [wholeCode]);
