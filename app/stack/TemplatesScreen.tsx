@@ -52,7 +52,7 @@ export function TemplatesScreen({ route, navigation }: ScreenProps<'Templates'>)
       footer={picked.length > 0 && <AddPicked folderId={folderId} onAdded={showAddedItems} />}
     >
       <StageFilter value={stage} onChange={setStage} />
-      <TemplateList stage={stage} />
+      <TemplateList stage={stage} presets={route.params} />
     </Screen>
   );
 }

@@ -31,3 +31,12 @@ test('acceptance 3: custom task', async ({ family, open }) => {
   await tap(page, 'item-editor-close', 'templates-skip');
   await expect(byId(page, 'today-empty')).toBeVisible();
 });
+
+test('templates added from a folder are filed in it', async ({ family, open }) => {
+  const folderId = await family.owner.insert('folders', { name: 'Weekend' });
+  const page = await open(family.owner, `/lists/${folderId}`);
+  await tap(page, 'add-item', 'choice-templates', 'template-home-bins');
+  await save(page);
+  await tap(page, 'item-back', 'template-pick-home-laundry', 'templates-add');
+  await expect(byId(page, 'folder').getByTestId('item-row')).toHaveCount(2);
+});

@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { useRow, useRows } from '../../hooks';
+import type { NewItemPlace } from '../../hooks/useAddMenu';
 import { useTemplatePicks } from '../../hooks/useTemplatePicks';
 import { t } from '../../i18n';
 import { templateGroups, type Stage, type Template } from '../../lib/editor/templates';
@@ -15,9 +16,10 @@ interface Line {
   /** Null for the category's heading and its "Custom task". */
   template: Template | null;
   last: boolean;
+  presets?: NewItemPlace;
 }
 
-function CategoryHead({ category, last }: Line): ReactElement {
+function CategoryHead({ category, last, presets }: Line): ReactElement {
   const navigation = useNavigation();
   return (
     <>
@@ -30,14 +32,19 @@ function CategoryHead({ category, last }: Line): ReactElement {
           tone="primary"
           chevron
           testID={`template-custom-${category.key ?? category.id}`}
-          onPress={() => navigation.navigate('ItemEditor', { categoryId: category.id })}
+          onPress={() => navigation.navigate('ItemEditor', { ...presets, categoryId: category.id })}
         />
       </CardSlice>
     </>
   );
 }
 
-function TemplateRow({ category, template, last }: Line & { template: Template }): ReactElement {
+function TemplateRow({
+  category,
+  template,
+  last,
+  presets,
+}: Line & { template: Template }): ReactElement {
   const navigation = useNavigation();
   const { picked, added, toggle } = useTemplatePicks();
   const { id, title, description } = template;
@@ -59,7 +66,7 @@ function TemplateRow({ category, template, last }: Line & { template: Template }
           />
         }
         testID={`template-${id}`}
-        onPress={() => navigation.navigate('ItemEditor', { templateId: id })}
+        onPress={() => navigation.navigate('ItemEditor', { ...presets, templateId: id })}
       />
     </CardSlice>
   );
@@ -73,7 +80,13 @@ function renderLine({ item }: { item: Line }): ReactElement {
   );
 }
 
-export function TemplateList({ stage }: { stage: Stage | null }): ReactElement {
+interface TemplateListProps {
+  stage: Stage | null;
+  /** The date and folder that the editor opens with. */
+  presets?: NewItemPlace;
+}
+
+export function TemplateList({ stage, presets }: TemplateListProps): ReactElement {
   const categories = useRows(sortedCategories);
   const lines = useMemo(
     () =>
@@ -82,9 +95,10 @@ export function TemplateList({ stage }: { stage: Stage | null }): ReactElement {
           category,
           template,
           last: index === templates.length,
+          presets,
         })),
       ),
-    [categories, stage],
+    [categories, stage, presets],
   );
   return (
     <FlatList
