@@ -80,6 +80,8 @@ test('B3: a night out from 20:00 to 01:00, entered far from home', async ({ fami
   await tap(page, 'item-tomorrow');
   await byId(page, 'item-time').fill('20:00');
   await byId(page, 'item-end-time').fill('01:00');
+  // Switching "All day" on and off again restores both times.
+  await tap(page, 'item-all-day', 'item-all-day');
   await expect(byId(page, 'item-next-day')).toContainText('Ends the next day');
   await expect(byId(page, 'item-zone')).toContainText('Times are your household’s');
   await byId(page, 'item-emergencyNote').fill('Call us first');

@@ -1,5 +1,5 @@
 import { addDays } from '@porchnote/core/time';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { useHere } from '../../hooks/useHere';
@@ -23,8 +23,8 @@ const SHORTCUTS = [
   { name: 'noDate', fromToday: null },
 ] as const;
 
-/** Where the time starts when "All day" is switched off. */
-const MORNING = '09:00';
+/** The times after "All day" is switched off, unless the form had others before. */
+const DEFAULT_TIMES = { time: '09:00', endTime: '' };
 
 export function WhenFields(): ReactElement {
   const { today } = useHere();
@@ -35,6 +35,13 @@ export function WhenFields(): ReactElement {
   const { day, time, endDay, endTime } = when;
   const hasEnd = kind === 'event' && day !== '';
   const severalDays = hasEnd && endDay !== '';
+  const [previousTimes, setPreviousTimes] = useState(DEFAULT_TIMES);
+
+  function toggleAllDay(): void {
+    if (!time) return setWhen({ ...when, ...previousTimes });
+    setPreviousTimes({ time, endTime });
+    setWhen(withTime(when, '', today));
+  }
 
   const endTimeField = hasEnd && time !== '' && (
     <TimeField
@@ -114,7 +121,7 @@ export function WhenFields(): ReactElement {
                 label={t.schedule.allDay}
                 testID="item-all-day"
                 selected={time === ''}
-                onPress={() => setWhen(withTime(when, time ? '' : MORNING, today))}
+                onPress={toggleAllDay}
               />
               {hasEnd && (
                 <Chip
