@@ -100,6 +100,9 @@ test.each(OPS)('the op %s %s', async (table, op, fields) => {
   const event = await furnishEvent(owner, 'Night out', { assigneeIds: [helper.id] });
   const { itemId, noteId, personId, contactId } = event;
   await owner.write('items', 'update', { id: itemId, recurrence: 'FREQ=WEEKLY' });
+  // The recurrence replaces the one-off occurrence, and the step tick follows it.
+  const { stepTicks } = (await owner.sync()).changes;
+  const { occurrenceId } = stepTicks.find(({ id }) => id === event.tickId);
   const [folderId, categoryId] = [
     await owner.insert('folders', { name: 'A' }),
     await owner.insert('categories', { name: 'B' }),
@@ -113,7 +116,7 @@ test.each(OPS)('the op %s %s', async (table, op, fields) => {
       notes: noteId,
     },
     ...{
-      occurrences: event.occurrenceId,
+      occurrences: occurrenceId,
       stepTicks: event.tickId,
       checklistEntries: event.entryId,
     },
@@ -124,7 +127,7 @@ test.each(OPS)('the op %s %s', async (table, op, fields) => {
     ...{ id: op === 'insert' ? randomUUID() : rowIds[table], newId: randomUUID(), ids: [noteId] },
     ...{ itemId, noteId, folderId, categoryId, parentId: op === 'insert' ? folderId : null },
     ...{
-      occurrenceId: dice.pick([null, event.occurrenceId]),
+      occurrenceId: dice.pick([null, occurrenceId]),
       day: addDays(now.slice(0, 10), dice.below(90)),
     },
     ...{
