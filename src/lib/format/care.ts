@@ -1,18 +1,19 @@
 import type { ContactCard, Day, PersonCard } from '@porchnote/core/model';
 import { daysBetween } from '@porchnote/core/time';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 
 import { t } from '../../i18n';
+import { convertToLocalDate } from '../localDate';
 import { hasAllergyNotes, hasAllergyWarning } from '../views/briefing';
 
-function wholeMonths(from: Day, to: Day): number {
-  const months = (day: Day): number => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
-  return months(to) - months(from) - Number(to.slice(8) < from.slice(8));
+function countFullMonths(from: Day, to: Day): number {
+  return differenceInMonths(convertToLocalDate(to), convertToLocalDate(from));
 }
 
 /** "5 days", "6 weeks", "14 months", "3 years" */
 export function describeSpan(from: Day, to: Day): string {
   const days = daysBetween(from, to);
-  const months = wholeMonths(from, to);
+  const months = countFullMonths(from, to);
   if (days < 14) return t.care.days(days);
   if (months < 3) return t.care.weeks(Math.floor(days / 7));
   return months < 24 ? t.care.months(months) : t.care.years(Math.floor(months / 12));
@@ -21,7 +22,7 @@ export function describeSpan(from: Day, to: Day): string {
 /** "Eli, 3" or "Ada, 6 weeks". Someone who isn't born yet has no age. */
 export function nameAndAge({ name, birthDate }: PersonCard, today: Day): string {
   if (!birthDate || birthDate > today) return name;
-  const years = Math.floor(wholeMonths(birthDate, today) / 12);
+  const years = Math.floor(countFullMonths(birthDate, today) / 12);
   return t.care.nameAndAge(name, years < 2 ? describeSpan(birthDate, today) : String(years));
 }
 
