@@ -3,4 +3,6 @@ export interface Printer {
   print(html: string): Promise<void>;
   /** Left out where the print dialog itself saves a PDF. */
   sharePdf?(html: string, title: string): Promise<void>;
+  /** Deletes the file that `sharePdf` left in the cache, if any. */
+  deleteSharedPdf?(): void;
 }

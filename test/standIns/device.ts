@@ -20,6 +20,7 @@ export class TestDevice {
   readonly network = new TestNetwork();
   readonly push: RecordingPush;
   readonly printed: string[] = [];
+  sharedPdf: string | null = null;
   private readonly openTab = memoryTabs();
 
   constructor(
@@ -46,7 +47,11 @@ export class TestDevice {
       connection: this.network,
       tabs: this.openTab(),
       push: this.push,
-      printer: { print: async (html) => void this.printed.push(html) },
+      printer: {
+        print: async (html) => void this.printed.push(html),
+        sharePdf: async (html) => void (this.sharedPdf = html),
+        deleteSharedPdf: () => void (this.sharedPdf = null),
+      },
       newId: () => randomUUID(),
     };
   }

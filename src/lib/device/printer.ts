@@ -8,6 +8,12 @@ import type { Printer } from '../../ports/printer';
 /** In points. iOS ignores the page's own margins. */
 const margins = { top: 36, right: 36, bottom: 36, left: 36 };
 
+// expo-print generates a random file name, which the recipient would see. The fixed name also
+// limits the cache to one PDF.
+function getSharedPdfFile(): File {
+  return new File(Paths.cache, t.briefing.sheet.fileName);
+}
+
 export const phonePrinter: Printer = {
   print: (html) =>
     printAsync({ html, margins }).catch((error: { code?: string }) => {
@@ -17,11 +23,14 @@ export const phonePrinter: Printer = {
 
   async sharePdf(html, dialogTitle) {
     const { uri } = await printToFileAsync({ html, margins });
-    // expo-print generates a random file name, which the recipient would see. The fixed name also
-    // limits the cache to one PDF.
     const pdf = new File(uri);
-    await pdf.move(new File(Paths.cache, t.briefing.sheet.fileName), { overwrite: true });
+    await pdf.move(getSharedPdfFile(), { overwrite: true });
     await shareAsync(pdf.uri, { dialogTitle, mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  deleteSharedPdf() {
+    const pdf = getSharedPdfFile();
+    if (pdf.exists) pdf.delete();
   },
 };
 
