@@ -103,6 +103,14 @@ test('a refusal is said on Today until dismissed, and an incident still gets thr
   await expect(byId(page, 'note').last()).toContainText('Bumped his head');
 });
 
+test('a partly typed digest time blocks Save', async ({ open, family }) => {
+  const page = await open(family.owner, '/notifications');
+  await byId(page, 'prefs-digest').click();
+  await byId(page, 'prefs-digestTime').press('Backspace');
+  await byId(page, 'notifications-save').click();
+  await expect(byId(page, 'prefs-digestTime-error')).toHaveText('Choose a time.');
+});
+
 test('settings survive a failed save, and follow the device’s permission', async ({
   family: { owner },
   open,

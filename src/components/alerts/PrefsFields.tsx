@@ -52,6 +52,8 @@ function Time({ control, name, hint }: PrefProps<string> & { hint?: string }): R
       error={fieldState.error?.message}
       testID={`prefs-${name}`}
       clearable={false}
+      // An empty value fails validation, so Save cannot silently keep the previous time.
+      onIncompleteChange={(isIncomplete) => isIncomplete && field.onChange('')}
       value={field.value}
       onChange={field.onChange}
     />
