@@ -7,7 +7,8 @@ import { MemberAvatar, MemberAvatars } from '../../src/components/members/Member
 import { AccountCard } from '../../src/components/settings/AccountCard';
 import { HouseholdSwitcher } from '../../src/components/settings/HouseholdSwitcher';
 import { SyncBanner } from '../../src/components/sync/SyncBanner';
-import { useHousehold, useMe, useMembers, useUser } from '../../src/hooks';
+import { useMe, useMembers, useUser } from '../../src/hooks';
+import { useHouseholdName } from '../../src/hooks/useHouseholdName';
 import { t } from '../../src/i18n';
 import { Card, ListRow, Section, TabScreen, Text, type ListRowProps } from '../../src/ui';
 
@@ -40,7 +41,7 @@ function LinkRow({ to, title = t.sync.pages[to], ...row }: LinkRowProps): ReactE
 
 export function SettingsScreen(): ReactElement {
   const { id, displayName, email, hasPassword } = useUser();
-  const household = useHousehold();
+  const householdName = useHouseholdName();
   const me = useMe();
   const manages = isManager(me);
   const memberIds = useMembers().map(({ userId }) => userId);
@@ -61,7 +62,7 @@ export function SettingsScreen(): ReactElement {
           value={hasPassword ? undefined : words.password.notSet}
         />
       </Card>
-      <Section title={household.name}>
+      <Section title={householdName}>
         <Card rows>
           <LinkRow
             to="Members"

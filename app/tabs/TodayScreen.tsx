@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { AddButton } from '../../src/components/items/AddButton';
 import { SyncBanner } from '../../src/components/sync/SyncBanner';
 import { TodayList } from '../../src/components/today/TodayList';
-import { useHousehold, useMe, useSetting, useToday } from '../../src/hooks';
+import { useMe, useSetting, useToday } from '../../src/hooks';
 import { useZoneLabel } from '../../src/hooks/useHasZoneMismatch';
+import { useHouseholdName } from '../../src/hooks/useHouseholdName';
 import { t } from '../../src/i18n';
 import { formatDay } from '../../src/lib/format/dates';
 import { Segments, TabScreen } from '../../src/ui';
@@ -17,7 +18,7 @@ const SCOPES = [
 
 export function TodayScreen(): ReactElement {
   const today = useToday();
-  const eyebrow = useZoneLabel(useHousehold().name);
+  const eyebrow = useZoneLabel(useHouseholdName());
   const [scope, setScope] = useSetting<(typeof SCOPES)[number]['key']>('todayScope', 'everyone');
   return (
     <TabScreen

@@ -16,7 +16,7 @@ export function HouseholdSwitcher(): ReactElement {
   const state = useStore(session.store);
   const households = state.user.households.map((household) => ({
     ...household,
-    name: formatHouseholdName(state, household.id),
+    name: formatHouseholdName(state, household),
   }));
   const show = (id: string, name: string): void => {
     session.switchHousehold(id);

@@ -43,7 +43,9 @@ export class HouseholdWatch {
     const me = rows.all('memberships').find(({ userId }) => userId === user.id);
     if (!household || !me || !store.getState().firstSyncDone) return null;
     const householdLabel =
-      user.households.length > 1 ? formatHouseholdName(this.session.store.getState(), id) : null;
+      user.households.length > 1
+        ? formatHouseholdName(this.session.store.getState(), household)
+        : null;
     return { rows, household, me, prefs: user.prefs, householdLabel, now };
   }
 
