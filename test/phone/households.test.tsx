@@ -1,6 +1,7 @@
 // Navigation for a user who belongs to two households.
 import { randomUUID } from 'node:crypto';
 import { render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createApp } from '../../app/createApp';
 import { rootNavigation } from '../../app/routes';
@@ -59,6 +60,16 @@ afterEach(() => client.stop());
 test('an editor keeps unsaved text under a notification from another household', async () => {
   await startNewItem('Book the dentist');
   await tapCabinNotification();
+  expect(screen.getByTestId('item')).toHaveTextContent(/Firewood/);
+  await press('item-back');
+
+  expect(screen.getByTestId('item-title')).toHaveDisplayValue('Book the dentist');
+});
+
+test('an editor keeps unsaved text under a web link to another household', async () => {
+  await startNewItem('Book the dentist');
+  const [, handleUrl] = Linking.addEventListener.mock.lastCall;
+  await runAndSettle(() => handleUrl({ url: `https://porch.example.com/item/${cabinItemId}` }));
   expect(screen.getByTestId('item')).toHaveTextContent(/Firewood/);
   await press('item-back');
 
