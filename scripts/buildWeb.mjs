@@ -7,6 +7,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { minify } from 'terser';
 import { generateSW } from 'workbox-build';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
@@ -36,6 +37,21 @@ function exportApp() {
     },
   );
   if (status !== 0) process.exit(status ?? 1);
+}
+
+/**
+ * Metro mangles each module with an alphabet of its own. Mangling the bundle again as a whole gives
+ * similar code the same names, which makes it about 3% smaller once compressed.
+ */
+async function mangleScripts() {
+  const scriptDirectory = join(output, '_expo', 'static', 'js', 'web');
+  const scriptNames = (await readdir(scriptDirectory)).filter((name) => name.endsWith('.js'));
+  for (const name of scriptNames) {
+    const path = join(scriptDirectory, name);
+    const options = { compress: false, format: { ascii_only: true } };
+    const { code } = await minify(await readFile(path, 'utf8'), options);
+    await writeFile(path, code);
+  }
 }
 
 async function writeServiceWorker() {
@@ -72,6 +88,7 @@ async function compress(file) {
 }
 
 exportApp();
+await mangleScripts();
 await writeServiceWorker();
 const names = await readdir(output, { recursive: true });
 await Promise.all(

@@ -1,34 +1,13 @@
 // Tells when the network comes and goes, and when the app returns to the screen.
-import { addEventListener as watchNetwork, configure } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
 import type { Connection, Stop } from '../../ports/device';
 
-function onForeground(listener: () => void): Stop {
+export function onForeground(listener: () => void): Stop {
   const subscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') listener();
   });
   return () => subscription.remove();
-}
-
-export function phoneConnection(serverUrl: string): Connection {
-  // Left alone, NetInfo would probe an address of Google's.
-  configure({
-    reachabilityUrl: `${serverUrl}/health`,
-    reachabilityTest: async ({ status }) => status === 200,
-  });
-  return {
-    onForeground,
-    onChange(listener) {
-      let last: string | undefined;
-      // NetInfo reports at once, and again for details such as signal strength.
-      return watchNetwork(({ type, isConnected }) => {
-        const network = isConnected === false ? 'none' : type;
-        if (last ? network !== last : network === 'none') listener(network !== 'none');
-        last = network;
-      });
-    },
-  };
 }
 
 export function browserConnection(): Connection {

@@ -13,7 +13,6 @@ import type { Original, PhotoPicker } from '../../ports/photos';
 
 const QUALITY = 0.8;
 const EDGE = LIMITS.photoEdge;
-const inBrowser = Platform.OS === 'web';
 
 /** Says whether there was anything to shrink. */
 function shrink(
@@ -26,18 +25,18 @@ function shrink(
 }
 
 async function bytesAt(uri: string): Promise<ArrayBuffer> {
-  return (inBrowser ? await fetch(uri) : new File(uri)).arrayBuffer();
+  return (Platform.OS === 'web' ? await fetch(uri) : new File(uri)).arrayBuffer();
 }
 
 /** The picker's and the resizer's working copies would otherwise outlive a sign-out. */
 function discard(uri: string): void {
-  if (inBrowser) URL.revokeObjectURL(uri);
+  if (Platform.OS === 'web') URL.revokeObjectURL(uri);
   else if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
 }
 
 export const photoPicker: PhotoPicker = {
   // A computer's browser answers a request for the camera with its file dialog.
-  hasCamera: () => !inBrowser || window.matchMedia('(pointer: coarse)').matches,
+  hasCamera: () => Platform.OS !== 'web' || window.matchMedia('(pointer: coarse)').matches,
 
   async pick(source, most) {
     if (source === 'camera') {
@@ -58,7 +57,7 @@ export const photoPicker: PhotoPicker = {
     const context = ImageManipulator.manipulate(uri);
     try {
       // What is see-through would turn black in a JPEG.
-      if (inBrowser) context.extent({ width, height, backgroundColor: 'white' });
+      if (Platform.OS === 'web') context.extent({ width, height, backgroundColor: 'white' });
       shrink(context, { width, height });
       let image = await context.renderAsync();
       // A phone's picker may report no size, or the size before turning the picture upright.

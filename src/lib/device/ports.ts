@@ -3,10 +3,12 @@ import { Platform } from 'react-native';
 
 import type { Ports } from '../../ports';
 import { serverPorts } from '../api/server';
+import { browserPhotoFiles } from './browserPhotoFiles';
 import { systemClock } from './clock';
-import { browserConnection, phoneConnection } from './connection';
+import { browserConnection } from './connection';
 import { newId } from './ids';
-import { browserPhotoFiles, phonePhotoFiles } from './photoFiles';
+import { phoneConnection } from './phoneConnection';
+import { phonePhotoFiles } from './phonePhotoFiles';
 import { photoPicker } from './photoPicker';
 import { browserPrinter, phonePrinter } from './printer';
 import { devicePush } from './push';
@@ -16,19 +18,19 @@ import { browserTabs, singleTab } from './tabs';
 
 export function devicePorts(address: string): Ports {
   const serverUrl = address.trim().replace(/\/+$/, '');
-  const inBrowser = Platform.OS === 'web';
-  const storage = inBrowser ? browserStorage() : phoneStorage();
+  // Metro drops the other platform's modules only where `Platform.OS` is compared directly.
+  const storage = Platform.OS === 'web' ? browserStorage() : phoneStorage();
   return {
     ...serverPorts(serverUrl, systemClock),
     storage,
-    secret: inBrowser ? browserSecret(storage) : phoneSecret(),
+    secret: Platform.OS === 'web' ? browserSecret(storage) : phoneSecret(),
     photoPicker,
-    photoFilesOf: inBrowser ? browserPhotoFiles : phonePhotoFiles,
+    photoFilesOf: Platform.OS === 'web' ? browserPhotoFiles : phonePhotoFiles,
     clock: systemClock,
-    connection: inBrowser ? browserConnection() : phoneConnection(serverUrl),
-    tabs: inBrowser ? browserTabs() : singleTab,
+    connection: Platform.OS === 'web' ? browserConnection() : phoneConnection(serverUrl),
+    tabs: Platform.OS === 'web' ? browserTabs() : singleTab,
     push: devicePush(),
-    printer: inBrowser ? browserPrinter : phonePrinter,
+    printer: Platform.OS === 'web' ? browserPrinter : phonePrinter,
     newId,
   };
 }
