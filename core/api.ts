@@ -149,6 +149,8 @@ export interface SyncPage {
   changes: { [T in TableName]?: Rows[T][] };
   removed: { table: TableName; id: string }[];
   nextPage?: string;
+  /** `nextPage` resumes in a table that is not `late`, so Today's rows are still incomplete. */
+  hasMoreEarlyRows?: boolean;
 }
 
 export type LiveMessage =

@@ -129,7 +129,7 @@ test('a long sync is paged, with what Today needs first and one cursor throughou
   const { owner, helper } = await createFamily(server);
   const before = await helper.sync();
   const items = await insertMany(owner, 'items', 300, { title: 'Chore' });
-  const notes = await insertMany(owner, 'notes', 5200, { itemId: items[0], body: 'Done' });
+  const notes = await insertMany(owner, 'notes', 2700, { itemId: items[0], body: 'Done' });
 
   const first = await owner.syncPage();
   expect([first.reset, idsOf(first.changes.items), first.changes.notes]).toEqual([
@@ -154,16 +154,28 @@ test('a long sync is paged, with what Today needs first and one cursor throughou
   expect(idsOf((await helper.sync(before.cursor)).changes.notes)).toEqual([...notes, newer].sort());
 });
 
-test('rows that Today needs never share an overflow page with notes', async () => {
+test('early rows that overflow a page are flagged, and share no page with notes', async () => {
   const { owner } = await createFamily(server);
   // Each series stores 61 occurrences, so about 100 rows overflow the first page.
   const series = { title: 'Walk', dueAt: server.clock.now(), recurrence: 'FREQ=DAILY' };
-  const [itemId] = await insertMany(owner, 'items', 82, series);
+  const [itemId] = await insertMany(owner, 'items', 163, series);
   await owner.insert('notes', { itemId, body: 'Done' });
 
-  const second = await owner.syncPage('', (await owner.syncPage()).nextPage);
+  const first = await owner.syncPage();
+  const second = await owner.syncPage('', first.nextPage);
 
+  expect([first.hasMoreEarlyRows, second.hasMoreEarlyRows]).toEqual([true, false]);
   expect(Object.keys(second.changes)).toEqual(['occurrences']);
+});
+
+test('an incremental sync continues with notes after more early rows than a late page holds', async () => {
+  const { owner } = await createFamily(server);
+  const { cursor } = await owner.sync();
+  const series = { title: 'Walk', dueAt: server.clock.now(), recurrence: 'FREQ=DAILY' };
+  const [itemId] = await insertMany(owner, 'items', 42, series);
+  const noteId = await owner.insert('notes', { itemId, body: 'Done' });
+
+  expect(idsOf((await owner.sync(cursor)).changes.notes)).toEqual([noteId]);
 });
 
 test('a reader who follows concurrent writers misses nothing', async () => {

@@ -5,7 +5,7 @@ import type { AnyRow, TableName } from '@porchnote/core/model';
 import { applyOp } from '@porchnote/core/ops/apply';
 import { forbidden, Transaction, type Write } from '@porchnote/core/ops/transaction';
 import { RowStore } from '@porchnote/core/rowStore';
-import { TABLE_NAMES } from '@porchnote/core/tables';
+import { TABLE_NAMES, TABLES } from '@porchnote/core/tables';
 import { toInstant } from '@porchnote/core/time';
 
 type Visible = Map<string, { table: TableName; row: AnyRow }>;
@@ -86,7 +86,8 @@ export class MemoryRows {
       .filter(([id, { row }]) => !visible.has(id) && !goesWithParent(row))
       .map(([, { table, row }]) => ({ table, id: row.id }));
     const nextPage = end < changed.length ? JSON.stringify([cursor, end]) : undefined;
-    return { cursor, reset: earlier?.role !== role, changes, removed, nextPage };
+    const hasMoreEarlyRows = nextPage ? !TABLES[changed[end]![1].table].late : undefined;
+    return { cursor, reset: earlier?.role !== role, changes, removed, nextPage, hasMoreEarlyRows };
   }
 
   private context(householdId: string, userId: string | null) {

@@ -11,7 +11,8 @@ import { changedTables, readableRows, readSlice, type Position } from '../repos/
 import { marksSince, tombstonesSince } from '../repos/traces';
 import type { Deps } from './deps';
 
-const PAGE_ROWS = 5000;
+/** Today waits for every early row, while each late page blocks a device that is already in use. */
+const PAGE_ROWS = { early: 10_000, late: 2500 };
 /** With more rows than this, what Today needs is worth a page of its own. */
 const EARLY_ROWS = 500;
 
@@ -81,30 +82,25 @@ async function readChanges(
   scope: { householdId: string; gainedItemIds: string[] },
   tables: TableName[],
   from: Progress,
-): Promise<{ changes: string[]; nextPage?: string }> {
+): Promise<{ changes: string[]; next?: Progress }> {
   const changes: string[] = [];
   let count = 0;
   // A page that resumes inside an early table follows a full page of early rows.
   let isEarlyPage = from.table !== 'households' && !TABLES[from.table].late;
   for (const table of tables) {
     const { late } = TABLES[table];
-    if (late && isEarlyPage && from.since === BEGINNING) {
-      return { changes, nextPage: tokenOf({ ...from, table, after: START }) };
+    const limit = PAGE_ROWS[late ? 'late' : 'early'] - count;
+    if (limit <= 0 || (late && isEarlyPage && from.since === BEGINNING)) {
+      return { changes, next: { ...from, table, after: START } };
     }
     const olderAfter = table === from.table ? from.after : START;
     const after: Position = olderAfter[0] > from.since ? olderAfter : [from.since, LAST_ID];
-    const slice = await readSlice(connection, table, {
-      ...scope,
-      after,
-      olderAfter,
-      limit: PAGE_ROWS - count,
-    });
+    const slice = await readSlice(connection, table, { ...scope, after, olderAfter, limit });
     if (!slice) continue;
     changes.push(`"${table}":${slice.json}`);
     count += slice.count;
     if (!late && count > EARLY_ROWS) isEarlyPage = true;
-    if (count === PAGE_ROWS)
-      return { changes, nextPage: tokenOf({ ...from, table, after: slice.last }) };
+    if (slice.count === limit) return { changes, next: { ...from, table, after: slice.last } };
   }
   return { changes };
 }
@@ -138,13 +134,14 @@ async function readPage(
   const tables = TABLE_NAMES.slice(TABLE_NAMES.indexOf(from.table)).filter(
     (table) => changed.has(table) || (TABLES[table].onItem && gainedItemIds.length > 0),
   );
-  const { changes, nextPage } = await readChanges(
+  const { changes, next } = await readChanges(
     connection,
     { householdId, gainedItemIds },
     tables,
     from,
   );
-  return pageJson({ cursor, reset: isWhole && !request.page, removed, nextPage }, changes);
+  const paging = next && { nextPage: tokenOf(next), hasMoreEarlyRows: !TABLES[next.table].late };
+  return pageJson({ cursor, reset: isWhole && !request.page, removed, ...paging }, changes);
 }
 
 export class SyncService {

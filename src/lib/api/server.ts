@@ -1,5 +1,5 @@
 // The Accounts and Backend ports, over HTTP and a WebSocket.
-import type { LiveMessage, OpResult } from '@porchnote/core/api';
+import type { LiveMessage, OpResult, SyncPage, SyncQuery } from '@porchnote/core/api';
 import type { AxiosRequestConfig } from 'axios';
 
 import type { Ports } from '../../ports';
@@ -65,6 +65,21 @@ function backendOver(http: Http, credentials: Credentials): Backend {
     }
   }
 
+  let previousSyncFailed = false;
+  /** An incremental page is usually small, so it gets the long timeout only on a retry. */
+  async function fetchSyncPage(params: SyncQuery): Promise<SyncPage> {
+    const mayBeLarge = !params.since || params.page || previousSyncFailed;
+    const config = mayBeLarge ? { params, timeout: LARGE_TRANSFER_TIMEOUT_MS } : { params };
+    try {
+      const page = await call<SyncPage>('GET', '/sync', undefined, config);
+      previousSyncFailed = false;
+      return page;
+    } catch (error) {
+      previousSyncFailed = true;
+      throw error;
+    }
+  }
+
   return {
     me: () => call('GET', '/me'),
     updateProfile: (request) => call('PATCH', '/me', request),
@@ -85,11 +100,7 @@ function backendOver(http: Http, credentials: Credentials): Backend {
     revokeInvite: (id) => call('DELETE', `/invites/${id}`),
     acceptInvite: (token) => call('POST', '/invites/accept', { token }),
 
-    sync: (params) => {
-      const isBulk = !params.since || params.page;
-      const config = isBulk ? { params, timeout: LARGE_TRANSFER_TIMEOUT_MS } : { params };
-      return call('GET', '/sync', undefined, config);
-    },
+    sync: fetchSyncPage,
     sendOps: async (householdId, ops) =>
       (await call<{ results: OpResult[] }>('POST', '/ops', { householdId, ops })).results,
     listen: (listener) => listen(http.serverUrl, credentials, listener),
