@@ -248,3 +248,22 @@ test('no note is preloaded when more than 200 are unread', async () => {
   expect(restarted.state().unreadLoaded).toBe(false);
   expect(restarted.notes(itemId)).toEqual([]);
 });
+
+test('a first sync is not ready until every occurrence has arrived', async () => {
+  const { maya, dan } = await parents(world);
+  dan.client.stop();
+  await dan.client.session.shelves.cache.clear();
+  await maya.send(...manyItems(20));
+  await maya.sync();
+  world.data.pageSize = 10;
+  const firstPage = gate();
+  dan.device.network.intercept.sync = (passOn, query) => firstPage.opened.then(() => passOn(query));
+  const app = await launch(dan.device);
+  const occurrenceCounts = new Set();
+  app.home().store.subscribe(({ ready }) => {
+    if (ready) occurrenceCounts.add(app.home().rows.all('occurrences').length);
+  });
+  firstPage.open();
+  await app.sync();
+  expect([...occurrenceCounts]).toEqual([21]);
+});

@@ -218,7 +218,9 @@ export class Replica {
       this.jobs.save.request();
     }
     if (!matters) return this.store.setState(progress);
-    this.publish({ ...progress, ready: this.canBeDrawn() });
+    // Items without their occurrences would be drawn as not done.
+    const hasEarlyTables = this.store.getState().ready || !page.hasMoreEarlyRows;
+    this.publish({ ...progress, ready: hasEarlyTables && this.canBeDrawn() });
     this.context.pulled.emit({ householdId: this.id, changes, fresh: pull.fresh });
   }
 
