@@ -26,11 +26,17 @@ function snapshots<V>({ rows, store }: Replica, select: Selector<V>, same: Same<
   };
 }
 
+/** The `subscribe` argument of `useSyncExternalStore` for the replica's state. */
+export function useReplicaSubscription(): (onChange: () => void) => () => void {
+  const { store } = useReplica();
+  return useContext(RowsSubscription) ?? store.subscribe;
+}
+
 /** An inline selector also runs on every render. Give a costly one through `useCallback`. */
 export function useRows<V>(select: Selector<V>, same: Same<V> = Object.is): V {
   const replica = useReplica();
   const snapshot = useMemo(() => snapshots(replica, select, same), [replica, select, same]);
-  return useSyncExternalStore(useContext(RowsSubscription) ?? replica.store.subscribe, snapshot);
+  return useSyncExternalStore(useReplicaSubscription(), snapshot);
 }
 
 /** For a selector that builds a new array or object out of rows. */

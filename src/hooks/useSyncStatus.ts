@@ -1,6 +1,8 @@
 import type { Instant } from '@porchnote/core/model';
+import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
+import { useReplicaSubscription } from './useRows';
 import { useReplica, useSession } from './useSession';
 
 export interface SyncStatus {
@@ -31,5 +33,6 @@ export function useSyncedAt(): Instant | null {
 
 /** Whether a row has unsent changes. For an item, those to anything on it count too. */
 export function usePending(id: string): boolean {
-  return useStore(useReplica().store, (state) => state.pendingIds.has(id));
+  const { store } = useReplica();
+  return useSyncExternalStore(useReplicaSubscription(), () => store.getState().pendingIds.has(id));
 }
