@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import type { AddressInfo } from 'node:net';
+import { getGzippedScriptKb } from '../support/scriptSize';
 import { byId, byText, expect, test as base, untilInstalled } from './fixtures';
 
 /** Stands before the server. It counts what is sent, and can edit the page and the worker. */
@@ -57,6 +58,10 @@ test('a first visit takes under 1.7 MB, and the next under 10 kB', async ({ open
   await expect(page.getByRole('heading').first()).toBeVisible();
   await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
   expect(total(relay.sent)).toBeLessThan(10_000);
+});
+
+test('the JavaScript is under 750 kB gzipped', () => {
+  expect(getGzippedScriptKb()).toBeLessThan(750);
 });
 
 test('a deep link opens from a cold start with no connection', async ({ family, open }) => {

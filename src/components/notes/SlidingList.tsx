@@ -1,5 +1,5 @@
 // A list for a conversation: thousands of uneven rows, opened at any one of them, with more
-// arriving anywhere. FlashList places rows by guessed heights, and at that length its jumps land
+// arriving anywhere. A virtualized list estimates row heights, and at that length its jumps land
 // far off. This draws a sliding stretch of the rows in ordinary flow, so nothing is guessed, and
 // the Tab key and screen readers meet the rows in their order.
 import {
