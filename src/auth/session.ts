@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { t } from '../i18n';
 import { ignore } from '../lib/errors';
+import { formatHouseholdName } from '../lib/format/households';
 import type { Pulled, SyncContext, SyncNotice, UnsentText } from '../lib/sync/context';
 import { Job } from '../lib/sync/job';
 import { Live } from '../lib/sync/live';
@@ -134,6 +135,7 @@ export class Session {
   setUser(user: User): void {
     if (this.shelves.all.isClosed()) return;
     const lost = this.user.households.filter(({ id }) => !isIn(user, id));
+    const lostNames = lost.map((each) => formatHouseholdName(this.store.getState(), each));
     for (const { id } of lost) this.forget(id);
     const replicas = user.households.map(
       ({ id }) => this.replica(id) ?? new Replica(id, this.context, this.shelves.cache.within(id)),
@@ -145,7 +147,7 @@ export class Session {
     // Stored last: were the app closed halfway, its next start would clear the household again.
     this.tidying = this.tidying.then(() => storeUser(this.shelves, user)).catch(ignore);
     for (const { id } of joined) this.replica(id)?.sync().catch(ignore);
-    for (const { name } of lost) this.notices.emit({ text: t.sync.lostHousehold(name) });
+    for (const name of lostNames) this.notices.emit({ text: t.sync.lostHousehold(name) });
   }
 
   switchHousehold(householdId: string): void {
