@@ -74,6 +74,12 @@ export async function startFamily() {
       await maya.syncNow();
       return payload.id;
     },
+    /** Returns the token of a new invite to a household that Sam owns. */
+    async createInviteFromSam(email) {
+      const otherHouseholdId = await sam.createHousehold({ name: 'Next door', timeZone: 'UTC' });
+      await sam.backend.invite({ householdId: otherHouseholdId, email, role: 'helper' });
+      return server.inviteToken(email);
+    },
     openApp: (userId) => renderApp(deviceOf(userId)),
     /** Stops the most recently opened app, and starts another on the same `device`. */
     restartApp(device) {

@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { rootNavigation } from '../../app/routes';
 import { at, press, settled, startFamily, type } from './phone';
 
 let family;
@@ -37,6 +38,26 @@ test('Sign in finds the code in a pasted subject line', async () => {
   await press('sign-in-submit');
   await type('sign-in-code', '123456 is your Porchnote code');
   expect(await screen.findByText('Nothing planned')).toBeOnTheScreen();
+});
+
+test('Accept Invite joins the household and opens its Today', async () => {
+  const token = await family.createInviteFromSam('maya@example.com');
+  await family.openApp(family.mayaId);
+  await settled(() => rootNavigation.navigate('AcceptInvite', { token }));
+  await press(await screen.findByTestId('invitation-accept'));
+  expect(screen.getByTestId('today')).toHaveTextContent(/Next door/);
+});
+
+test.each([
+  ['Setup', 'setup'],
+  ['Profile', 'profile'],
+  ['Password', 'password'],
+  ['Notifications', 'notifications'],
+  ['Unsent', 'unsent'],
+])('%s renders', async (routeName, testId) => {
+  await family.openApp(family.mayaId);
+  await settled(() => rootNavigation.navigate(routeName));
+  expect(screen.getByTestId(testId)).toBeOnTheScreen();
 });
 
 test('Today shows an item as it arrives, and ticks it off', async () => {

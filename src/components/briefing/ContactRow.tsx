@@ -40,7 +40,7 @@ export function ContactRow({ contact }: { contact: ContactCard }): ReactElement 
           testID={`call-${id}`}
           onPress={() => open(`tel:${dialable(phone)}`)}
         />
-      </Row>{' '}
+      </Row>
     </Row>
   );
 }

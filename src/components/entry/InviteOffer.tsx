@@ -77,7 +77,6 @@ export function InviteOffer({
   );
   return (
     <Screen title={t.sync.pages.AcceptInvite} testID="invitation" footer={buttons}>
-      {' '}
       <Doorway>
         <Porch>
           <Text tone="onPrimaryCardSoft" centred>
