@@ -25,6 +25,12 @@ export function anchorOf(item: Schedule): Instant | null {
   return item.kind === 'event' ? (item.startAt ?? item.dueAt) : (item.dueAt ?? item.startAt);
 }
 
+/** The local day of `anchorOf(item)`, or null if `item` is undated. */
+export function getAnchorDay(item: Schedule, zone: string): Day | null {
+  const anchor = anchorOf(item);
+  return anchor && dayOf(anchor, zone);
+}
+
 export function repeatOf(item: Schedule, zone: string): Repeat | null {
   const anchor = anchorOf(item);
   return item.recurrence && anchor ? parseRule(item.recurrence, dayOf(anchor, zone)) : null;
@@ -110,6 +116,25 @@ export function timingOf(item: Schedule, occurrence: Occurrence | null, zone: st
   // A repeat ends by the wall clock, also on a night when the clocks change.
   const endDay = addDays(dayOf(start, zone), daysBetween(dayOf(anchor, zone), dayOf(endAt, zone)));
   return { start, end: sameTimeOn(endDay, endAt, zone), allDay };
+}
+
+/** Returns `item` with the start and end of `occurrence`. */
+export function anchorItemAt(item: Item, occurrence: Occurrence, zone: string): Item {
+  const { start, end } = timingOf(item, occurrence, zone);
+  return item.kind === 'event'
+    ? { ...item, startAt: start, endAt: end, dueAt: null }
+    : { ...item, startAt: null, endAt: null, dueAt: start };
+}
+
+function serializeClockTimes(item: Schedule, zone: string): string {
+  const { start, end, allDay } = timingOf(item, null, zone);
+  const dayCount = start && end && daysBetween(dayOf(start, zone), dayOf(end, zone));
+  return [allDay, start && timeOf(start, zone), end && timeOf(end, zone), dayCount].join();
+}
+
+/** Whether `a` and `b` have the same local start time, end time and length in days. */
+export function hasSameClockTimes(a: Schedule, b: Schedule, zone: string): boolean {
+  return serializeClockTimes(a, zone) === serializeClockTimes(b, zone);
 }
 
 /** The first and last day that something shows on. Ending at midnight doesn't reach the next day. */

@@ -3,7 +3,7 @@ import type { Attachment, Note } from '../model';
 import { carryPhoto } from './carry';
 import { byId, managedItem, requireManager, workableItem } from './guards';
 import { findPropagationTargets } from './laterParts';
-import { twinsOf, workableNote } from './notes';
+import { findNoteCopies, workableNote } from './notes';
 import { forbidden, invalid, rule, type Transaction } from './transaction';
 
 export type NewPhoto = Omit<Attachment, 'householdId' | 'uploadedBy' | 'createdAt'>;
@@ -36,14 +36,14 @@ export function addPhoto(tx: Transaction, photo: NewPhoto): Attachment {
   for (const part of laterParts) {
     if (findPhotos(tx, part.id, null).length < LIMITS.photos) carryPhoto(tx, row, part, null);
   }
-  const noteCopies = photo.noteId ? twinsOf(tx, tx.need('notes', photo.noteId)) : [];
+  const noteCopies = photo.noteId ? findNoteCopies(tx, tx.need('notes', photo.noteId)) : [];
   for (const note of noteCopies) carryPhoto(tx, row, tx.need('items', note.itemId), note.id);
   return tx.put('attachments', row);
 }
 
 /** Removes the photo stored at `storagePath` from `note` and from its copies on other items. */
 function removeNotePhoto(tx: Transaction, note: Note, storagePath: string): void {
-  for (const each of [note, ...twinsOf(tx, note)]) {
+  for (const each of [note, ...findNoteCopies(tx, note)]) {
     for (const photo of tx.find('attachments', 'noteId', each.id)) {
       if (photo.storagePath === storagePath) tx.deriveRemoval('attachments', photo.id);
     }

@@ -9,7 +9,7 @@ import { BRIEFING_SECTIONS, BRIEFING_TEXTS } from '../model';
 import type { CaregiverInfo, Item, RoutineStep } from '../model';
 import { partsOf } from '../schedule';
 import { readsDifferently, withCopies } from './briefingCopies';
-import { briefingReadId, carryStepTick } from './carry';
+import { getBriefingReadId, carryStepTick } from './carry';
 import { findCover } from './coverLink';
 import { byId, managedItem, visibleItem, workableItem } from './guards';
 import { Merge } from './merge';
@@ -122,7 +122,7 @@ export const briefingReadRules = {
     (tx, { itemId, version, ...ref }) => {
       const occurrence = locateOccurrence(tx, visibleItem(tx, itemId), ref);
       const { userId, householdId } = tx.actor;
-      const id = briefingReadId(occurrence.id, userId);
+      const id = getBriefingReadId(occurrence.id, userId);
       const place = { itemId: visibleItem(tx, occurrence.itemId).id, occurrenceId: occurrence.id };
       if ((tx.get('briefingReads', id)?.readAt ?? '') > tx.at) return;
       tx.put('briefingReads', { id, householdId, ...place, userId, readAt: tx.at, version });

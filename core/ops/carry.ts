@@ -1,4 +1,5 @@
 // Copies an item's context to an item that takes over some of its days.
+import { maySpread } from '../access';
 import { carriedId, derivedId, occurrenceId } from '../ids';
 import type { Attachment, ChecklistEntry, Item, Note, Occurrence, StepTick } from '../model';
 import { partsOf } from '../schedule';
@@ -78,15 +79,23 @@ export function carryTicks(tx: Transaction, from: Occurrence, to: Item): void {
   }
 }
 
+/** A split leaves notes on the part that they were written on, so every part is searched. */
+function findOccurrenceNotes(tx: Transaction, occurrence: Occurrence): Note[] {
+  return partsOf(tx, tx.need('items', occurrence.itemId))
+    .flatMap((part) => tx.find('notes', 'itemId', part.id))
+    .filter((note) => note.occurrenceId === occurrence.id);
+}
+
 /** Copies the medicine log entries of `from`, so that an assignee of `to` does not repeat a dose. */
 export function carryMedicineLog(tx: Transaction, from: Occurrence, to: Item): void {
-  for (const note of tx.find('notes', 'itemId', from.itemId)) {
-    if (note.occurrenceId !== from.id || note.logKind !== 'medicine' || note.deletedAt) continue;
-    carryLogEntry(tx, note, to);
+  const source = tx.need('items', from.itemId);
+  for (const note of findOccurrenceNotes(tx, from)) {
+    if (note.logKind !== 'medicine' || note.deletedAt) continue;
+    if (maySpread(tx.need('items', note.itemId), source)) carryLogEntry(tx, note, to);
   }
 }
 
-export function briefingReadId(occurrence: string, userId: string): string {
+export function getBriefingReadId(occurrence: string, userId: string): string {
   return derivedId('read', occurrence, userId);
 }
 
@@ -102,14 +111,11 @@ export function moveProgress(tx: Transaction, from: Occurrence, to: Occurrence):
   }
   for (const read of tx.find('briefingReads', 'itemId', from.itemId)) {
     if (read.occurrenceId !== from.id) continue;
-    const id = briefingReadId(to.id, read.userId);
+    const id = getBriefingReadId(to.id, read.userId);
     tx.deriveRemoval('briefingReads', read.id);
     tx.derive('briefingReads', { ...read, id, occurrenceId: to.id });
   }
-  for (const part of partsOf(tx, tx.need('items', to.itemId))) {
-    for (const note of tx.find('notes', 'itemId', part.id)) {
-      if (note.occurrenceId !== from.id) continue;
-      tx.derive('notes', { ...note, occurrenceId: to.id, day: to.day });
-    }
+  for (const note of findOccurrenceNotes(tx, from)) {
+    tx.derive('notes', { ...note, occurrenceId: to.id, day: to.day });
   }
 }

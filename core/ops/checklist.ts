@@ -4,6 +4,7 @@ import * as field from '../fields';
 import { LIMITS } from '../limits';
 import type { ChecklistEntry, Item } from '../model';
 import { carryEntry, checklistTickId } from './carry';
+import { findWorkableCover } from './coverLink';
 import { byId, managedItem, visibleItem, workableItem } from './guards';
 import { findPropagationTargets } from './laterParts';
 import { Merge } from './merge';
@@ -25,7 +26,8 @@ function tick(
   done: boolean,
   ref: z.output<typeof onOccurrence>,
 ): void {
-  const occurrence = locateOccurrence(tx, visibleItem(tx, entry.itemId), ref);
+  const cover = ref.occurrenceId ? findWorkableCover(tx, ref.occurrenceId) : undefined;
+  const occurrence = cover ?? locateOccurrence(tx, visibleItem(tx, entry.itemId), ref);
   const item = workableItem(tx, occurrence.itemId);
   const id = checklistTickId(occurrence.id, entry.entryKey);
   const last = tx.get('checklistTicks', id);
@@ -44,7 +46,7 @@ function tick(
     tickedAt: tx.at,
   });
   markStarted(tx, occurrence);
-  if (!occurrence.day) tx.derive('checklistEntries', { ...entry, done });
+  if (!occurrence.day && !cover) tx.derive('checklistEntries', { ...entry, done });
 }
 
 /** The copies of `entry` on the parts of the series that follow `item`. */

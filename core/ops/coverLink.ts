@@ -1,7 +1,7 @@
-// Links a covered occurrence to the event that replaced it, so that a dose recorded offline on the
-// original date still reaches the new caregiver. The link is the new event's "assigned to" activity,
-// whose id derives from the occurrence's id. Neither item's readers learn the other item's id.
-import { maySpread } from '../access';
+// Links a covered occurrence to the item that replaced it, so that progress recorded offline on the
+// original date still reaches that item. The link is the new item's "assigned to" activity, whose
+// id derives from the occurrence's id. Neither item's readers learn the other item's id.
+import { canWorkOn, maySpread } from '../access';
 import { derivedId, occurrenceId } from '../ids';
 import type { Item, Occurrence } from '../model';
 import type { Transaction } from './transaction';
@@ -16,8 +16,8 @@ function getLinkId(coveredOccurrenceId: string): string {
 }
 
 export function linkCover(tx: Transaction, { coveredOccurrence, coveringItem }: Cover): void {
-  const { id: itemId, kind, assigneeIds } = coveringItem;
-  if (!tx.context.isServer || kind !== 'event' || assigneeIds.length === 0) return;
+  const { id: itemId, assigneeIds } = coveringItem;
+  if (!tx.context.isServer || assigneeIds.length === 0) return;
   tx.derive('activities', {
     id: getLinkId(coveredOccurrence.id),
     householdId: tx.householdId,
@@ -42,4 +42,15 @@ export function findCover(tx: Transaction, coveredOccurrenceId: string): Cover |
   if (!coveringItem || coveringItem.deletedAt) return undefined;
   const source = tx.need('items', coveredOccurrence.itemId);
   return maySpread(source, coveringItem) ? { coveredOccurrence, coveringItem } : undefined;
+}
+
+/** The occurrence that replaced a covered one, if the actor may work on its item. */
+export function findWorkableCover(
+  tx: Transaction,
+  coveredOccurrenceId: string,
+): Occurrence | undefined {
+  const coveringItem = findCover(tx, coveredOccurrenceId)?.coveringItem;
+  if (!coveringItem || !canWorkOn(tx.actor, coveringItem)) return undefined;
+  const occurrence = tx.get('occurrences', occurrenceId(coveringItem, null));
+  return occurrence?.status === 'skipped' ? undefined : occurrence;
 }

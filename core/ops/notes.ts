@@ -3,13 +3,13 @@ import { canSee, canWorkOn, maySpread } from '../access';
 import * as field from '../fields';
 import { occurrenceId, seriesKey } from '../ids';
 import { LIMITS } from '../limits';
-import { LOG_KINDS, type Item, type Note } from '../model';
+import { LOG_KINDS, type Item, type Note, type Occurrence } from '../model';
 import { partHolding, partsOf } from '../schedule';
 import { carryLogEntry, carryNote } from './carry';
 import { findCover } from './coverLink';
 import { byId, requireManager, workableItem } from './guards';
 import { Merge } from './merge';
-import { onOccurrence } from './occurrences';
+import { findConvertedOccurrence, onOccurrence } from './occurrences';
 import { forbidden, invalid, Refusal, rule, type Transaction } from './transaction';
 
 export const noteBody = field.text(LIMITS.note);
@@ -23,8 +23,8 @@ export function workableNote(tx: Transaction, id: string): { note: Note; item: I
   return { note, item };
 }
 
-/** The same note on other items: its original, and every copy that a pin carried along. */
-export function twinsOf(tx: Transaction, note: Note): Note[] {
+/** The same note on other items: its original and every copy, excluding `note` itself. */
+export function findNoteCopies(tx: Transaction, note: Note): Note[] {
   const originId = note.copyOf ?? note.id;
   const origin = tx.get('notes', originId);
   const all = [...(origin ? [origin] : []), ...tx.find('notes', 'copyOf', originId)];
@@ -32,7 +32,7 @@ export function twinsOf(tx: Transaction, note: Note): Note[] {
 }
 
 function changeEverywhere(tx: Transaction, note: Note, change: Partial<Note>): Note {
-  for (const twin of twinsOf(tx, note)) tx.derive('notes', { ...twin, ...change });
+  for (const twin of findNoteCopies(tx, note)) tx.derive('notes', { ...twin, ...change });
   return tx.put('notes', { ...note, ...change });
 }
 
@@ -81,7 +81,7 @@ function pin(tx: Transaction, item: Item, note: Note, pinned: boolean): void {
   const merge = new Merge(tx, note);
   if (!merge.claim('pinned')) return;
   const change = { pinnedAt: pinned ? (note.pinnedAt ?? tx.at) : null, edits: merge.row.edits };
-  const everywhere = [note, ...twinsOf(tx, note)];
+  const everywhere = [note, ...findNoteCopies(tx, note)];
   for (const part of partsOf(tx, item).filter((each) => canSee(tx.actor, each))) {
     const there = everywhere.find(({ itemId }) => itemId === part.id);
     const follows = item.seriesUntil && (part.seriesUntil ?? 'open') > item.seriesUntil;
@@ -95,23 +95,36 @@ function pin(tx: Transaction, item: Item, note: Note, pinned: boolean): void {
   }
 }
 
+/** The stored occurrence with `ref.occurrenceId` in the series of `item`, or its replacement. */
+function findSeriesOccurrence(
+  tx: Transaction,
+  item: Item,
+  ref: z.output<typeof onOccurrence>,
+): Occurrence | undefined {
+  if (!ref.occurrenceId) return undefined;
+  const stored = tx.get('occurrences', ref.occurrenceId);
+  if (!stored) return findConvertedOccurrence(tx, item, ref.day ?? null);
+  return seriesKey(tx.need('items', stored.itemId)) === item.seriesId ? stored : undefined;
+}
+
 /**
- * The part that now holds the note's day, unless its writer may not work on that part, or the note
- * was written on a private or managers-only part and more people see the holder.
+ * The occurrence that `ref` names, and the part that holds it now. The note stays on `named` if the
+ * actor cannot work on that part, or if `maySpread` forbids the move.
  */
-function placeOf(
+function resolveNoteTarget(
   tx: Transaction,
   named: Item,
   ref: z.output<typeof onOccurrence>,
 ): { item: Item } & Pick<Note, 'occurrenceId' | 'day'> {
-  const stored = named.seriesId && ref.occurrenceId && tx.get('occurrences', ref.occurrenceId);
-  const inSeries = stored && seriesKey(tx.need('items', stored.itemId)) === named.seriesId;
-  const day = named.seriesId ? ((inSeries ? stored.day : ref.day) ?? null) : null;
-  const holder = partHolding(tx, named, day);
+  if (!named.seriesId) return { item: named, occurrenceId: occurrenceId(named, null), day: null };
+  const occurrence = findSeriesOccurrence(tx, named, ref);
+  const day = occurrence ? occurrence.day : (ref.day ?? null);
+  const holder = occurrence ? tx.need('items', occurrence.itemId) : partHolding(tx, named, day);
   const canMove = !holder.deletedAt && canWorkOn(tx.actor, holder) && maySpread(named, holder);
+  const derivedOccurrenceId = day || !named.recurrence ? occurrenceId(named, day) : null;
   return {
     item: canMove ? holder : named,
-    occurrenceId: day || !named.recurrence ? occurrenceId(named, day) : null,
+    occurrenceId: occurrence?.id ?? derivedOccurrenceId,
     day,
   };
 }
@@ -132,12 +145,12 @@ export const noteRules = {
       const existing = tx.get('notes', id);
       const named = workableItem(tx, existing?.itemId ?? itemId);
       if (existing) return;
-      const { item, ...place } = placeOf(tx, named, rest);
+      const { item, ...target } = resolveNoteTarget(tx, named, rest);
       const note: Note = {
         id,
         householdId: tx.householdId,
         itemId: item.id,
-        ...place,
+        ...target,
         authorId: tx.actor.userId,
         body,
         createdAt: tx.at,
@@ -158,7 +171,7 @@ export const noteRules = {
       tx.put('notes', { ...note, mentionIds: mention(tx, item, note, rest.mentionIds ?? []) });
       if (logKind === 'incident') tx.alerts.push({ kind: 'incident', itemId: item.id, noteId: id });
       const cover = logKind === 'medicine' && note.occurrenceId && findCover(tx, note.occurrenceId);
-      if (cover) carryLogEntry(tx, note, cover.coveringItem);
+      if (cover && maySpread(item, cover.coveringItem)) carryLogEntry(tx, note, cover.coveringItem);
     },
   ),
 
@@ -185,7 +198,8 @@ export const noteRules = {
     const { note } = workableNote(tx, id);
     if (note.authorId !== tx.actor.userId) throw forbidden('Only its author can edit a note.');
     const photoCount = Math.max(0, note.photoCount - 1);
-    for (const each of [note, ...twinsOf(tx, note)]) tx.derive('notes', { ...each, photoCount });
+    for (const each of [note, ...findNoteCopies(tx, note)])
+      tx.derive('notes', { ...each, photoCount });
   }),
 
   /** Undo, for the person who deleted it. */
@@ -194,7 +208,7 @@ export const noteRules = {
     workableItem(tx, note.itemId);
     if (!note.deletedAt) return;
     if (note.deletedBy !== tx.actor.userId) throw forbidden('Someone else deleted this note.');
-    for (const each of [note, ...twinsOf(tx, note)]) {
+    for (const each of [note, ...findNoteCopies(tx, note)]) {
       const pinnedAt = each.pinnedAt && hasRoomForPin(tx, each.itemId) ? each.pinnedAt : null;
       tx.derive('notes', { ...each, pinnedAt, deletedAt: null, deletedBy: null });
     }

@@ -5,10 +5,11 @@ import * as field from '../fields';
 import { occurrenceId, seriesKey } from '../ids';
 import { LIMITS } from '../limits';
 import type { Day, Instant, Item, Occurrence } from '../model';
-import { anchorOf, occurrenceOn, partHolding, timingOf } from '../schedule';
-import { addMs, DAY_MS, dayOf } from '../time';
+import { getAnchorDay, occurrenceOn, partHolding, timingOf } from '../schedule';
+import { addMs, DAY_MS } from '../time';
 import { logActivity, logEdit } from './activity';
 import { refreshBriefing } from './briefingCopies';
+import { findWorkableCover } from './coverLink';
 import { managedItem, requireManager, workableItem } from './guards';
 import { Merge } from './merge';
 import { alignReminders } from './reminders';
@@ -20,14 +21,20 @@ export const onOccurrence = z.object({
   day: field.day.nullish(),
 });
 
-/** The occurrence that replaced the one on `day` when the repeat of `part` was switched on or off. */
-function findConverted(tx: Transaction, part: Item, day: Day | null): Occurrence | undefined {
-  const anchor = anchorOf(part);
-  if (!anchor) return undefined;
-  const anchorDay = dayOf(anchor, tx.zone);
-  if (part.recurrence && !day) return tx.get('occurrences', occurrenceId(part, anchorDay));
-  if (!part.recurrence && day === anchorDay) return tx.get('occurrences', occurrenceId(part, null));
-  return undefined;
+/**
+ * The occurrence that replaced the one of `item` on `day` under another id: after a repeat was
+ * switched on or off, or after a series' last date, whose `day` is null, moved to a new part.
+ */
+export function findConvertedOccurrence(
+  tx: Transaction,
+  item: Item,
+  day: Day | null,
+): Occurrence | undefined {
+  const isLastDate = !day && !item.recurrence;
+  const part = partHolding(tx, item, isLastDate ? item.seriesUntil : day);
+  const anchorDay = getAnchorDay(part, tx.zone);
+  if (day && day !== anchorDay) return undefined;
+  return tx.get('occurrences', occurrenceId(part, part.recurrence ? anchorDay : null));
 }
 
 /**
@@ -50,10 +57,10 @@ export function locateOccurrence(
   const named = ref.occurrenceId ?? day;
   if (!named && item.recurrence) throw invalid('occurrenceId: Choose a date of this repeat.');
   if (!named || !item.seriesId || id !== occurrenceId(item, day)) throw removed();
-  const part = partHolding(tx, item, day);
-  const converted = findConverted(tx, part, day);
+  const converted = findConvertedOccurrence(tx, item, day);
   if (converted?.status === 'skipped') throw removed();
   if (converted) return converted;
+  const part = partHolding(tx, item, day);
   const made = tx.derive('occurrences', occurrenceOn(part, day, tx.zone));
   realignReminders(tx, part, made);
   return made;
@@ -106,7 +113,9 @@ export const occurrenceRules = {
       overrideStartAt: field.instant.nullish(),
     }),
     (tx, { status, overrideStartAt: start, ...ref }) => {
-      const before = locate(tx, ref);
+      const isCompletionChange = status === 'done' || status === 'open';
+      const cover = isCompletionChange ? findWorkableCover(tx, ref.id) : undefined;
+      const before = cover ?? locate(tx, ref);
       const item = workableItem(tx, before.itemId);
       // A helper's client may send the whole row back. What it leaves as it was is no edit.
       const isEcho = !isManager(tx.actor) && start === before.overrideStartAt;

@@ -1,18 +1,18 @@
 // The two edits that hand days of a series to a new item, each as one atomic op.
-import type { z } from 'zod';
 import { canSee, maySpread, visibilityToAssign } from '../access';
 import { isEventOver } from '../briefing';
 import * as field from '../fields';
 import { derivedId } from '../ids';
 import type { Day, Item, Occurrence } from '../model';
 import {
-  anchorOf,
+  anchorItemAt,
+  getAnchorDay,
   getStartDay,
+  hasSameClockTimes,
   nextDayOfPart,
   occurrenceOn,
   partHolding,
   partsOf,
-  timingOf,
 } from '../schedule';
 import { dayOf, earlier, later } from '../time';
 import { logItemEdit } from './activity';
@@ -21,20 +21,10 @@ import { linkCover } from './coverLink';
 import { reexpand } from './expansion';
 import { managedItem } from './guards';
 import { createItem, itemFields, itemPatch, patchedItem, scheduleChanged } from './items';
-import { findLaterParts } from './laterParts';
+import { findLaterParts, selectLaterPatch, type SeriesEdit } from './laterParts';
 import { locateOccurrence, onOccurrence, saveOccurrence } from './occurrences';
 import { alignItemReminders } from './reminders';
 import { invalid, rule, type Transaction } from './transaction';
-
-type Patch = z.output<typeof itemPatch>;
-
-/** The item with its dates moved to one of its occurrences. */
-function anchoredAt(tx: Transaction, item: Item, occurrence: Occurrence): Item {
-  const { start, end } = timingOf(item, occurrence, tx.zone);
-  return item.kind === 'event'
-    ? { ...item, startAt: start, endAt: end, dueAt: null }
-    : { ...item, startAt: null, endAt: null, dueAt: start };
-}
 
 function handOver(tx: Transaction, occurrence: Occurrence, itemId: string): void {
   tx.derive('occurrences', { ...occurrence, itemId });
@@ -55,13 +45,14 @@ function endPart(tx: Transaction, part: Item, cut: Day, successorId: string): vo
   alignItemReminders(tx, ended);
 }
 
+function isFinished(tx: Transaction, part: Item): boolean {
+  return isEventOver(tx, part, tx.zone, tx.context.now);
+}
+
 /** A finished part no longer receives briefing edits, so an unfinished part is preferred. */
-function findBriefingSource(tx: Transaction, source: Item): Item {
+function findCurrentBriefingPart(tx: Transaction, source: Item): Item {
   const unfinishedPart = [source, ...partsOf(tx, source)].find(
-    (part) =>
-      canSee(tx.actor, part) &&
-      maySpread(part, source) &&
-      !isEventOver(tx, part, tx.zone, tx.context.now),
+    (part) => canSee(tx.actor, part) && maySpread(part, source) && !isFinished(tx, part),
   );
   return unfinishedPart ?? source;
 }
@@ -71,46 +62,38 @@ function storeSuccessor(
   tx: Transaction,
   successor: Item,
   source: Item,
-  briefingSource = source,
+  currentBriefingPart = source,
 ): void {
   // It keeps its creator, which only a derived write may do.
   tx.derive('items', successor);
   reexpand(tx, successor);
   alignItemReminders(tx, successor);
   carryContext(tx, source, successor);
-  carryBriefing(tx, briefingSource, successor);
-}
-
-/** The fields of `patch`, an edit of `source`, that also apply to the later `part`. */
-function selectLaterPatch(patch: Patch, source: Item, part: Item): Patch {
-  const { startAt, endAt, allDay, dueAt, recurrence, ...unscheduled } = patch;
-  const { visibility, assigneeIds, sharedWithIds, ...content } = unscheduled;
-  // A part that is more restricted than `source` must not gain readers.
-  const takesSharing = maySpread(part, source) || visibility === 'private';
-  return {
-    ...content,
-    // A part with no recurrence is the last date of the series, which keeps its own schedule.
-    ...(part.recurrence && { startAt, endAt, allDay, dueAt, recurrence }),
-    ...(takesSharing && { visibility, assigneeIds, sharedWithIds }),
-  };
+  // The readers of finished dates may have left the series, and must not get its current briefing.
+  carryBriefing(tx, isFinished(tx, successor) ? source : currentBriefingPart, successor);
 }
 
 /**
- * Applies `patch` to a part after `edited` and keeps the part's other fields. The part is replaced
- * instead of updated, so that a new assignee cannot read its existing notes.
+ * Applies `edit` to a later `part` and keeps the part's other fields. The part is replaced instead
+ * of updated, so that a new assignee cannot read its existing notes.
  */
-function patchLaterPart(
-  tx: Transaction,
-  part: Item,
-  { source, edited, patch }: { source: Item; edited: Item; patch: Patch },
-): void {
-  const laterPatch = selectLaterPatch(patch, source, part);
+function patchLaterPart(tx: Transaction, part: Item, edit: SeriesEdit): void {
+  const laterPatch = selectLaterPatch(tx, part, edit);
   const visibility = laterPatch.visibility ?? part.visibility;
-  if (!part.seriesFrom || !maySpread(edited, { ...part, visibility })) return;
-  const id = derivedId('part', edited.id, part.seriesFrom);
+  if (!part.seriesFrom || !maySpread(edit.edited, { ...part, visibility })) return;
+  const id = derivedId('part', edit.edited.id, part.seriesFrom);
   const successor = patchedItem(tx, { ...part, id }, laterPatch);
   endPart(tx, part, part.seriesFrom, id);
   storeSuccessor(tx, successor, part);
+}
+
+/**
+ * Every date takes its clock times from the anchor, so an anchor inside a DST gap would shift them
+ * all. In that case `edited` gets the anchor of `source` back, and only `seriesFrom` bounds it.
+ */
+function avoidDstGap({ zone }: Transaction, source: Item, { base, edited }: SeriesEdit): Item {
+  if (scheduleChanged(base, edited) || hasSameClockTimes(source, base, zone)) return edited;
+  return { ...edited, startAt: source.startAt, endAt: source.endAt, dueAt: source.dueAt };
 }
 
 export const seriesRules = {
@@ -127,31 +110,35 @@ export const seriesRules = {
 
       const open = { ...source, id: newId, seriesUntil: null };
       const firstDay = nextDayOfPart(open, tx.zone, day);
-      const base = firstDay ? anchoredAt(tx, open, occurrenceOn(open, firstDay, tx.zone)) : open;
+      const base = firstDay
+        ? anchorItemAt(open, occurrenceOn(open, firstDay, tx.zone), tx.zone)
+        : open;
       const edited = patchedItem(tx, base, patch);
+      const edit = { base, patch, edited };
 
       // Moving the start earlier takes over the days in between, but never days that have passed.
-      const anchor = anchorOf(edited);
+      const anchorDay = getAnchorDay(edited, tx.zone);
       const today = dayOf(tx.at, tx.zone);
-      const cut = anchor ? earlier(day, later(dayOf(anchor, tx.zone), today)) : day;
+      const cut = anchorDay ? earlier(day, later(anchorDay, today)) : day;
       const reached = partsOf(tx, source).filter((part) => (part.seriesUntil ?? 'open') > cut);
       if (reached.some((part) => !canSee(tx.actor, part) && part.seriesFrom !== part.seriesUntil)) {
         throw invalid('Later dates of this series can’t be changed. Edit one date at a time.');
       }
-      const briefingSource = findBriefingSource(tx, source);
+      const currentBriefingPart = findCurrentBriefingPart(tx, source);
       const laterParts = edited.recurrence ? findLaterParts(tx, source) : [];
       for (const part of reached) {
         if (canSee(tx.actor, part) && !laterParts.includes(part)) endPart(tx, part, cut, newId);
       }
 
-      const item = { ...edited, seriesFrom: cut, seriesUntil: laterParts[0]?.seriesFrom ?? null };
+      const seriesUntil = laterParts[0]?.seriesFrom ?? null;
+      const item = { ...avoidDstGap(tx, source, edit), seriesFrom: cut, seriesUntil };
       const moved = tx.find('occurrences', 'itemId', newId).find((each) => each.day === day);
       if (moved?.overrideStartAt && item.recurrence && scheduleChanged(base, item)) {
         tx.derive('occurrences', { ...moved, overrideStartAt: null });
       }
-      storeSuccessor(tx, item, source, briefingSource);
+      storeSuccessor(tx, item, source, currentBriefingPart);
       logItemEdit(tx, base, item);
-      for (const part of laterParts) patchLaterPart(tx, part, { source, edited, patch });
+      for (const part of laterParts) patchLaterPart(tx, part, edit);
     },
   ),
 
@@ -170,7 +157,7 @@ export const seriesRules = {
       if (occurrence.status === 'done') throw invalid('This date is already done.');
       const assignees = assigneeIds.flatMap((userId) => tx.member(userId) ?? []);
       const item = createItem(tx, newId, {
-        ...anchoredAt(tx, source, occurrence),
+        ...anchorItemAt(source, occurrence, tx.zone),
         recurrence: null,
         assigneeIds,
         visibility: visibilityToAssign(assignees, source),

@@ -41,6 +41,7 @@ export const editor = {
     zone: (place: string, time: string): string =>
       `Times are your household’s (${place}), where it is now ${time}.`,
     pastTime: 'This time has already passed today.',
+    skippedTime: 'The clocks skip this time that night. Start the repeat on another date.',
     needsEndTime: 'Choose the time that it ends.',
   },
 

@@ -82,25 +82,30 @@ test('an edit reaches every part of a series that is not over', () => {
   expect(parts.map((id) => info(id).emergencyNote)).toEqual(['Call us', 'New plan', 'New plan']);
 });
 
-test('a split from a finished part keeps the current briefing of the series', () => {
-  const { clock, maya, itemId, info, at } = nightOut({ recurrence: 'FREQ=WEEKLY' });
-  const [secondPartId, thirdPartId] = [randomUUID(), randomUUID()];
-  maya.does('items', 'split', { id: itemId, newId: secondPartId, day: '2027-01-15' });
+/** Splits a weekly event at its past first date, after a later part received a new briefing. */
+function splitFinishedPart(laterPatch, patch) {
+  const { clock, maya, rosa, itemId, info, at } = nightOut({ recurrence: 'FREQ=WEEKLY' });
+  const [laterPartId, newId] = [randomUUID(), randomUUID()];
+  const laterPart = { newId: laterPartId, day: '2027-01-15', assigneeIds: [rosa.id] };
+  maya.does('items', 'split', { id: itemId, ...laterPart, ...laterPatch });
   clock.now = at('2027-01-11', '09:00');
-  maya.does('caregiverInfo', 'update', { itemId: secondPartId, emergencyNote: 'New plan' });
-  maya.does('items', 'split', { id: itemId, newId: thirdPartId, day: '2027-01-08' });
-  expect(info(thirdPartId).emergencyNote).toBe('New plan');
+  maya.does('caregiverInfo', 'update', { itemId: laterPartId, emergencyNote: 'New plan' });
+  maya.does('items', 'split', { id: itemId, newId, day: '2027-01-08', ...patch });
+  return info(newId);
+}
+
+test('a split that gives a finished part upcoming dates uses the current briefing', () => {
+  expect(splitFinishedPart({}, { recurrence: 'FREQ=DAILY' }).emergencyNote).toBe('New plan');
+});
+
+test('a split of finished dates does not show the current briefing to their caregiver', () => {
+  expect(splitFinishedPart({}, { title: 'Cinema' }).emergencyNote).toBe('Call us');
 });
 
 test('a split does not copy the briefing of a managers-only part to a shared part', () => {
-  const { clock, maya, itemId, info, at } = nightOut({ recurrence: 'FREQ=WEEKLY' });
-  const [secondPartId, thirdPartId] = [randomUUID(), randomUUID()];
-  const restricted = { newId: secondPartId, day: '2027-01-15', visibility: 'managers' };
-  maya.does('items', 'split', { id: itemId, ...restricted });
-  clock.now = at('2027-01-11', '09:00');
-  maya.does('caregiverInfo', 'update', { itemId: secondPartId, emergencyNote: 'Managers only' });
-  maya.does('items', 'split', { id: itemId, newId: thirdPartId, day: '2027-01-08' });
-  expect(info(thirdPartId).emergencyNote).toBe('Call us');
+  const managersOnly = { visibility: 'managers', assigneeIds: [] };
+  const { emergencyNote } = splitFinishedPart(managersOnly, { recurrence: 'FREQ=DAILY' });
+  expect(emergencyNote).toBe('Call us');
 });
 
 test('a covered date receives its own medicine log entries and no other note', () => {
@@ -113,4 +118,23 @@ test('a covered date receives its own medicine log entries and no other note', (
   maya.does('items', 'cover', { id: itemId, newId, day, assigneeIds: [rosa.id] });
   const [occurrence] = on('occurrences', newId);
   expect(on('notes', newId)).toMatchObject([{ body: '5 ml', occurrenceId: occurrence.id }]);
+});
+
+test('a covered date receives a dose that was logged before a split', () => {
+  const { on, maya, sam, rosa, itemId } = nightOut({ recurrence: 'FREQ=DAILY' });
+  const [day, newId] = ['2027-01-09', randomUUID()];
+  sam.adds('notes', { itemId, day, logKind: 'medicine', body: '5 ml' });
+  maya.does('items', 'split', { id: itemId, newId: randomUUID(), day, title: 'Cinema' });
+  maya.does('items', 'cover', { id: itemId, newId, day, assigneeIds: [rosa.id] });
+  expect(on('notes', newId)).toMatchObject([{ body: '5 ml' }]);
+});
+
+test('a late dose from a managers-only part does not reach a covered date', () => {
+  const managersOnly = { recurrence: 'FREQ=DAILY', visibility: 'managers', assigneeIds: [] };
+  const { on, maya, dan, rosa, itemId } = nightOut(managersOnly);
+  const [day, newId] = ['2027-01-09', randomUUID()];
+  maya.does('items', 'split', { id: itemId, newId: randomUUID(), day, visibility: 'assignees' });
+  maya.does('items', 'cover', { id: itemId, newId, day, assigneeIds: [rosa.id] });
+  dan.adds('notes', { itemId, day, logKind: 'medicine', body: '5 ml' });
+  expect(on('notes', newId)).toEqual([]);
 });

@@ -45,6 +45,29 @@ test('later dates take a changed schedule', () => {
   expect(getLateJob().occurrence.occursAt).toBe(at(LATE_DAY, '16:00'));
 });
 
+test('later dates keep their own weekdays when the time changes', () => {
+  const { editFuture, open, series } = createWeeklySeries();
+  editFuture(LATE_DAY, { when: { weekdays: [0, 3] } });
+  editFuture(EARLY_DAY, { when: { time: '16:00' } });
+  expect(open(series.id, LATE_DAY).form.when).toMatchObject({ time: '16:00', weekdays: [0, 3] });
+});
+
+test('later dates keep their own time when the weekdays change', () => {
+  const { editFuture, open, series } = createWeeklySeries();
+  editFuture(LATE_DAY, { when: { time: '16:00' } });
+  editFuture(EARLY_DAY, { when: { weekdays: [0, 3] } });
+  expect(open(series.id, LATE_DAY).form.when).toMatchObject({ time: '16:00', weekdays: [0, 3] });
+});
+
+test('a late completion of the last date applies to the part that replaced it', () => {
+  const { editFuture, listJobs, sam } = createWeeklySeries();
+  const { item, occurrence } = editFuture(LATE_DAY, { when: { repeat: 'none' } });
+  editFuture(EARLY_DAY, { title: 'Walk' });
+  sam.does('occurrences', 'update', { id: occurrence.id, itemId: item.id, status: 'done' });
+  const statuses = listJobs().map((job) => job.occurrence.status);
+  expect(statuses).toEqual(['open', 'open', 'open', 'done']);
+});
+
 test('a series that was stopped stays stopped', () => {
   const { editFuture, listJobs } = createWeeklySeries();
   editFuture(LATE_DAY, { when: { repeat: 'none' } });

@@ -41,3 +41,37 @@ test('the other dates are unchanged', () => {
   expect(entriesOn(rows, series.id)).toMatchObject([{ text: 'Keys' }]);
   expect(rows.get('caregiverInfo', series.id).routinesNote).toBe('Bed at 8');
 });
+
+function renameAssignedDate() {
+  const home = editor();
+  const series = home.create({
+    title: 'Bins',
+    when: { day: EDITED_DAY, repeat: 'weekly' },
+    checklist: entriesFrom('Glass'),
+    assigneeIds: [home.sam.id],
+  });
+  const [{ id: occurrenceId }] = home.occurrences(series.id);
+  const { item } = home.open(series.id, EDITED_DAY).save({ title: 'Bins and tree' }, 'cover');
+  return { ...home, series, occurrenceId, oneOff: item };
+}
+
+test('a late completion applies to the one-off', () => {
+  const { sam, series, occurrenceId, oneOff, occurrences } = renameAssignedDate();
+  const target = { id: occurrenceId, itemId: series.id, day: EDITED_DAY };
+  sam.does('occurrences', 'update', { ...target, status: 'done' });
+  expect(occurrences(oneOff.id)).toMatchObject([{ completedBy: sam.id }]);
+});
+
+test('a late checklist tick applies to the one-off', () => {
+  const { sam, series, occurrenceId, oneOff, on } = renameAssignedDate();
+  const [{ id }] = on('checklistEntries', series.id);
+  sam.does('checklistEntries', 'update', { id, occurrenceId, day: EDITED_DAY, done: true });
+  expect(on('checklistTicks', oneOff.id)).toMatchObject([{ done: true, userId: sam.id }]);
+});
+
+test('a late completion is refused once its author is unassigned from the one-off', () => {
+  const { maya, sam, series, occurrenceId, oneOff } = renameAssignedDate();
+  maya.does('items', 'update', { id: oneOff.id, assigneeIds: [] });
+  const target = { id: occurrenceId, itemId: series.id, day: EDITED_DAY };
+  expect(sam.attempt('occurrences', 'update', { ...target, status: 'done' }).status).toBe(404);
+});

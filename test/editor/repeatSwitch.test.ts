@@ -1,8 +1,8 @@
 // Switching a repeat on or off for a date that already has progress.
 import { randomUUID } from 'node:crypto';
+import { getStartDay } from '@porchnote/core/schedule';
 import { describe, expect, test } from 'vitest';
 import { entriesFrom } from '../../src/lib/editor/checklist';
-import { getStartDay } from '@porchnote/core/schedule';
 import { editor, ZONE } from './editor';
 
 const TODAY = '2027-01-04';
@@ -42,15 +42,26 @@ describe.each([
     expect(rows.all('checklistTicks')).toMatchObject([{ occurrenceId: listToday()[0].id }]);
   });
 
-  test('keeps a medicine tick and a log entry on that date', () => {
+  test('keeps a medicine tick on that date', () => {
     const { sam, rows, reference, switchRepeat, listToday } = createEvent();
     const step = { id: randomUUID(), text: 'Ear drop', isMedicine: true };
     sam.adds('stepTicks', { ...reference, step });
+    switchRepeat();
+    expect(rows.all('stepTicks')).toMatchObject([{ occurrenceId: listToday()[0].id }]);
+  });
+
+  test('keeps a log entry on that date', () => {
+    const { sam, rows, reference, switchRepeat, listToday } = createEvent();
     sam.adds('notes', { ...reference, body: 'Left ear', logKind: 'medicine' });
     switchRepeat();
-    const expected = [{ occurrenceId: listToday()[0].id }];
-    expect(rows.all('stepTicks')).toMatchObject(expected);
-    expect(rows.all('notes')).toMatchObject(expected);
+    expect(rows.all('notes')).toMatchObject([{ occurrenceId: listToday()[0].id }]);
+  });
+
+  test('applies a log entry that arrives later to that date', () => {
+    const { sam, rows, reference, switchRepeat, listToday } = createEvent();
+    switchRepeat();
+    sam.adds('notes', { ...reference, body: 'Left ear', logKind: 'medicine' });
+    expect(rows.all('notes')).toMatchObject([{ occurrenceId: listToday()[0].id }]);
   });
 
   test('does not add an open copy of a completed date', () => {

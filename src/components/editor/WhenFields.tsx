@@ -89,6 +89,7 @@ export function WhenFields(): ReactElement {
               testID="item-time"
               clearable={false}
               value={time}
+              error={errors?.time?.message}
               onIncompleteChange={(isIncomplete) => reportIncomplete('time', isIncomplete)}
               onChange={(value) => setWhen(withTime(when, value, today))}
             />

@@ -173,6 +173,17 @@ function repeatProblem(when: When): WhenProblem | null {
     : { field: 'interval', message: needsNumber(LIMITS.repeatInterval) };
 }
 
+/** A repeat takes its clock times from its first date, so none may fall in a DST gap there. */
+function findDstGapProblem(kind: Kind, when: When, zone: string): WhenProblem | null {
+  if (!chosenRepeat(when)) return null;
+  const isInGap = (day: Day, time: ClockTime): boolean =>
+    time !== '' && timeOf(instantOf(day, time, zone), zone) !== time;
+  const message = t.editor.when.skippedTime;
+  if (isInGap(when.day, when.time)) return { field: 'time', message };
+  const isEndInGap = kind === 'event' && isInGap(lastDayOf(when), when.endTime);
+  return isEndInGap ? { field: 'endTime', message } : null;
+}
+
 export function whenProblem(kind: Kind, when: When, zone: string): WhenProblem | null {
   const severalDays = kind === 'event' && when.endDay;
   for (const key of severalDays ? (['day', 'endDay'] as const) : (['day'] as const)) {
@@ -183,5 +194,6 @@ export function whenProblem(kind: Kind, when: When, zone: string): WhenProblem |
     return { field: 'endTime', message: t.editor.when.needsEndTime };
   }
   const problem = scheduleProblem({ kind, ...scheduleOf(kind, when, zone) }, zone);
-  return problem ? { field: 'endDay', message: problem.message } : repeatProblem(when);
+  if (problem) return { field: 'endDay', message: problem.message };
+  return repeatProblem(when) ?? findDstGapProblem(kind, when, zone);
 }
