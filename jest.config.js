@@ -7,7 +7,7 @@ module.exports = {
     testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: ['<rootDir>/test/phone/nativeParts.ts'],
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation|uuid))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|uuid))',
       // Babel's own presets must stay untransformed, or loading them is a circular dependency.
       '/node_modules/@react-native/babel-preset/',
     ],

@@ -1,6 +1,6 @@
-// Compiles the server to dist/server, or to the folder given. Its libraries are loaded from the
-// root's node_modules, except core, which is TypeScript source, and ws, of which the root holds
-// React Native's older version.
+// Compiles the server to dist/server, or to the directory given. Its libraries are loaded from the
+// root's node_modules, except core, which is TypeScript source, and ws, which is bundled so that
+// React Native's older version is never resolved in its place.
 import { cp, readFile, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 
