@@ -30,6 +30,12 @@ export function admitMember(tx: Transaction, user: Profile, role: Role): Members
   });
 }
 
+/** A member cannot accept an invite, and its token would readmit them after a removal. */
+export function rejectActiveMember(tx: Transaction, inviteeId: string): void {
+  if (tx.member(inviteeId)?.status !== 'active') return;
+  throw new Refusal(422, 'already_member', 'They’re already in this household.');
+}
+
 function activeMember(tx: Transaction, userId: string): Membership {
   const member = tx.member(userId);
   if (member?.status !== 'active') throw new Refusal(404, 'not_found', 'They are not a member.');

@@ -147,6 +147,12 @@ describe.each([
     await refusedWith(sam.acceptInvite(renewed), 410);
   });
 
+  test('an invitation to an active member is refused', async () => {
+    const { maya, sam, householdId } = await home();
+    const invitation = maya.invite({ householdId, email: sam.email, role: 'helper' });
+    await expect(invitation).rejects.toMatchObject({ status: 422, code: 'already_member' });
+  });
+
   test('the socket tells of the items that its listener can see, and of no others', async () => {
     const { maya, sam, householdId, itemId, send } = await home();
     const heard = [];

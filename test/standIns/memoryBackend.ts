@@ -6,7 +6,12 @@ import { LIMITS } from '@porchnote/core/limits';
 import type { Invite, Role } from '@porchnote/core/model';
 import { addPhoto } from '@porchnote/core/ops/attachments';
 import { foundHousehold } from '@porchnote/core/ops/household';
-import { admitMember, changeRole, removeMember } from '@porchnote/core/ops/members';
+import {
+  admitMember,
+  changeRole,
+  rejectActiveMember,
+  removeMember,
+} from '@porchnote/core/ops/members';
 import { forbidden, parsed, removed, type Transaction } from '@porchnote/core/ops/transaction';
 import { TABLE_NAMES } from '@porchnote/core/tables';
 import { addMs, DAY_MS } from '@porchnote/core/time';
@@ -78,7 +83,9 @@ function inviteCalls(server: MemoryServer, userId: string) {
   return {
     invite(request: Api.InviteRequest) {
       const fields = parsed(Api.inviteRequest, request);
+      const invitee = [...server.people.values()].find(({ email }) => email === fields.email);
       return asInviter(fields, (tx) => {
+        if (invitee) rejectActiveMember(tx, invitee.id);
         for (const earlier of tx.all('invites')) {
           if (earlier.email === fields.email && earlier.status === 'pending') revoke(tx, earlier);
         }

@@ -5,7 +5,7 @@ import type { InvitePreview, InviteRequest } from '@porchnote/core/api';
 import { LIMITS } from '@porchnote/core/limits';
 import type { Invite } from '@porchnote/core/model';
 import { requireManager } from '@porchnote/core/ops/guards';
-import { admitMember } from '@porchnote/core/ops/members';
+import { admitMember, rejectActiveMember } from '@porchnote/core/ops/members';
 import { forbidden, type Transaction } from '@porchnote/core/ops/transaction';
 import { addMs, DAY_MS } from '@porchnote/core/time';
 import { householdOfRow } from '../repos/households';
@@ -43,12 +43,6 @@ function openInvite(tx: Transaction, id: string, ...alsoAllowed: Invite['status'
 function requireInviter(tx: Transaction, role: Invite['role']): void {
   requireManager(tx);
   if (!canInvite(tx.actor, role)) throw forbidden('Only the owner can invite a copilot.');
-}
-
-/** A member cannot accept an invite, and its token would readmit them after a removal. */
-function rejectActiveMember(tx: Transaction, inviteeId: string): void {
-  if (tx.member(inviteeId)?.status !== 'active') return;
-  throw new Failure(422, 'already_member', 'They’re already in this household.');
 }
 
 function previewOf(tx: Transaction, { role, status, email, invitedBy }: Invite): InvitePreview {
