@@ -1,6 +1,6 @@
 // Ids that every device and the server arrive at alone, so offline work meets the same rows.
 import { v5 } from 'uuid';
-import type { Day, Item } from './model';
+import type { Day, Item, Note } from './model';
 
 /** Stored ids depend on this value and on the parts passed below. Neither may change. */
 const NAMESPACE = '3d5c1f0e-7a42-4b9c-9e16-8f2b6a0d47c1';
@@ -29,4 +29,9 @@ export function occurrenceId(item: Pick<Item, 'id' | 'seriesId'>, day: Day | nul
 /** The id of a checklist entry (by its `entryKey`), note or photo once carried to another item. */
 export function carriedId(itemId: string, sourceKey: string): string {
   return derivedId('carried', itemId, sourceKey);
+}
+
+/** The id that a note shares with all of its carried copies. */
+export function getOriginalNoteId(note: Note): string {
+  return note.copyOf ?? note.id;
 }

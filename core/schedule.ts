@@ -32,8 +32,9 @@ export function getAnchorDay(item: Schedule, zone: string): Day | null {
 }
 
 export function repeatOf(item: Schedule, zone: string): Repeat | null {
-  const anchor = anchorOf(item);
-  return item.recurrence && anchor ? parseRule(item.recurrence, dayOf(anchor, zone)) : null;
+  if (!item.recurrence) return null;
+  const anchorDay = getAnchorDay(item, zone);
+  return anchorDay ? parseRule(item.recurrence, anchorDay) : null;
 }
 
 /** What is wrong with a schedule, for the editor and the server alike. */

@@ -1,7 +1,8 @@
 // Copies an item's context to an item that takes over some of its days.
 import { maySpread } from '../access';
-import { carriedId, derivedId, occurrenceId } from '../ids';
+import { carriedId, derivedId, getOriginalNoteId, occurrenceId } from '../ids';
 import type { Attachment, ChecklistEntry, Item, Note, Occurrence, StepTick } from '../model';
+import { findPinnedNotes } from '../pins';
 import { partsOf } from '../schedule';
 import { withCopies } from './briefingCopies';
 import type { Transaction } from './transaction';
@@ -21,7 +22,7 @@ export function carryPhoto(
 }
 
 export function carryNote(tx: Transaction, note: Note, to: Item): void {
-  const copyOf = note.copyOf ?? note.id;
+  const copyOf = getOriginalNoteId(note);
   const id = carriedId(to.id, copyOf);
   tx.derive('notes', { ...note, id, itemId: to.id, copyOf });
   for (const photo of tx.find('attachments', 'noteId', note.id)) carryPhoto(tx, photo, to, id);
@@ -42,9 +43,7 @@ export function carryContext(tx: Transaction, from: Item, to: Item): void {
   for (const photo of tx.find('attachments', 'itemId', from.id)) {
     if (!photo.noteId) carryPhoto(tx, photo, to, null);
   }
-  for (const note of tx.find('notes', 'itemId', from.id)) {
-    if (note.pinnedAt && !note.deletedAt) carryNote(tx, note, to);
-  }
+  for (const note of findPinnedNotes(tx, from.id)) carryNote(tx, note, to);
   for (const mute of tx.find('mutes', 'itemId', from.id)) {
     tx.derive('mutes', { ...mute, id: muteId(itemId, mute.userId), itemId });
   }

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { canSee, canWorkOn, maySpread } from '../access';
 import * as field from '../fields';
-import { occurrenceId, seriesKey } from '../ids';
+import { getOriginalNoteId, occurrenceId, seriesKey } from '../ids';
 import { LIMITS } from '../limits';
 import { LOG_KINDS, type Item, type Note, type Occurrence } from '../model';
+import { findPinnedNotes } from '../pins';
 import { partHolding, partsOf } from '../schedule';
 import { carryLogEntry, carryNote } from './carry';
 import { findCover } from './coverLink';
@@ -25,7 +26,7 @@ export function workableNote(tx: Transaction, id: string): { note: Note; item: I
 
 /** The same note on other items: its original and every copy, excluding `note` itself. */
 export function findNoteCopies(tx: Transaction, note: Note): Note[] {
-  const originId = note.copyOf ?? note.id;
+  const originId = getOriginalNoteId(note);
   const origin = tx.get('notes', originId);
   const all = [...(origin ? [origin] : []), ...tx.find('notes', 'copyOf', originId)];
   return all.filter(({ id }) => id !== note.id);
@@ -69,10 +70,7 @@ function edit(tx: Transaction, item: Item, note: Note, body: string, mentions: s
 }
 
 function hasRoomForPin(tx: Transaction, itemId: string): boolean {
-  const pins = tx
-    .find('notes', 'itemId', itemId)
-    .filter((note) => note.pinnedAt && !note.deletedAt);
-  return pins.length < LIMITS.pins;
+  return findPinnedNotes(tx, itemId).length < LIMITS.pins;
 }
 
 /** A pin holds for the whole series, so it is carried to the parts that came after the note. */

@@ -14,7 +14,6 @@ import { useClient } from './useSession';
 
 export interface Completion {
   done: boolean;
-  allowed: boolean;
   /** When it isn't allowed, this says why and changes nothing. */
   toggle: () => void;
 }
@@ -54,5 +53,5 @@ export function useCompletion(job: Job): Completion {
     });
   };
 
-  return { done, allowed, toggle: () => void (done ? reopen() : complete()) };
+  return { done, toggle: () => void (done ? reopen() : complete()) };
 }

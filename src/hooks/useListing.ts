@@ -18,7 +18,7 @@ export function useListing<L extends Listing>(make: (rows: RowStore) => L): L {
   useEffect(
     () =>
       navigation.addListener('focus', () => {
-        if (steady.isUntidy(rows)) setRound(steady.round + 1);
+        if (steady.hasStaleOrder(rows)) setRound(steady.round + 1);
       }),
     [navigation, steady, rows],
   );

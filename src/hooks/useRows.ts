@@ -5,6 +5,7 @@ import type { LookupKey } from '@porchnote/core/tables';
 import { createContext, useContext, useMemo, useSyncExternalStore } from 'react';
 import { shallow } from 'zustand/shallow';
 
+import { compareJoinOrder } from '../lib/format/people';
 import type { Replica } from '../lib/sync/replica';
 import { required, useReplica, useSession } from './useSession';
 
@@ -71,7 +72,7 @@ export function useHousehold(): Household {
 export function useMembers(): readonly Membership[] {
   const all = useAll('memberships');
   return useMemo(
-    () => all.filter(({ status }) => status === 'active').sort((a, b) => a.colour - b.colour),
+    () => all.filter(({ status }) => status === 'active').sort(compareJoinOrder),
     [all],
   );
 }

@@ -1,7 +1,6 @@
 // Words that belong to no one subject, and those of the primitives in src/ui.
 export const common = {
   appName: 'Porchnote',
-  add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
@@ -14,7 +13,6 @@ export const common = {
   more: 'More options',
   openSettings: 'Open settings',
   remove: 'Remove',
-  rename: 'Rename',
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',

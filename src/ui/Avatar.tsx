@@ -47,17 +47,14 @@ export function Avatar({
   );
 }
 
-interface AvatarStackProps {
-  people: readonly AvatarPerson[];
-  /** The most discs to draw, the "+2" included. */
-  max?: number;
-  size?: number;
-}
+/** Includes the "+2" disc. */
+const MAX_STACK_DISCS = 3;
+const STACK_DISC_SIZE = 28;
 
-export function AvatarStack({ people, max = 3, size = 28 }: AvatarStackProps): ReactElement | null {
+export function AvatarStack({ people }: { people: readonly AvatarPerson[] }): ReactElement | null {
   const styles = useStyles();
   if (people.length === 0) return null;
-  const shown = people.length > max ? people.slice(0, max - 1) : people;
+  const shown = people.length > MAX_STACK_DISCS ? people.slice(0, MAX_STACK_DISCS - 1) : people;
   const others = people.length - shown.length;
   return (
     <View
@@ -68,12 +65,12 @@ export function AvatarStack({ people, max = 3, size = 28 }: AvatarStackProps): R
     >
       {shown.map((person, index) => (
         <View key={index} style={styles.ring}>
-          <Avatar {...person} size={size} />
+          <Avatar {...person} size={STACK_DISC_SIZE} />
         </View>
       ))}
       {others > 0 && (
         <View style={styles.ring}>
-          <Disc letters={`+${others}`} size={size} />
+          <Disc letters={`+${others}`} size={STACK_DISC_SIZE} />
         </View>
       )}
     </View>

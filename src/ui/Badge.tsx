@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space, useTheme, type PersonColour } from '../theme';
+import { radius, space, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -17,35 +17,22 @@ interface BadgeProps {
   text: string | number;
   icon?: IconName;
   tone?: keyof typeof TONES;
-  /** A pair from `theme.person`, in place of `tone`. */
-  colour?: PersonColour;
   /** What a screen reader says in place of a bare number. */
   label?: string;
   testID?: string;
 }
 
-export function Badge({
-  text,
-  icon,
-  tone = 'note',
-  colour,
-  label,
-  testID,
-}: BadgeProps): ReactElement {
+export function Badge({ text, icon, tone = 'note', label, testID }: BadgeProps): ReactElement {
   const { colours } = useTheme();
   const { fill, ink } = TONES[tone];
-  const color = colour?.text ?? colours[ink];
   return (
     <View
       testID={testID}
       {...(!!label && { accessible: true, role: 'img', 'aria-label': label })}
-      style={[
-        styles.badge,
-        fill && [styles.filled, { backgroundColor: colour?.tint ?? colours[fill] }],
-      ]}
+      style={[styles.badge, fill && [styles.filled, { backgroundColor: colours[fill] }]]}
     >
-      {icon && <Icon name={icon} size={15} colour={color} />}
-      <Text variant="meta" weight={fill ? 'medium' : 'regular'} style={{ color }}>
+      {icon && <Icon name={icon} size={15} tone={ink} />}
+      <Text variant="meta" weight={fill ? 'medium' : 'regular'} tone={ink}>
         {text}
       </Text>
     </View>

@@ -50,17 +50,11 @@ export function EmptyState({
   );
 }
 
-export function Loading({
-  text,
-  testID = 'loading',
-}: {
-  text?: string;
-  testID?: string;
-}): ReactElement {
+export function Loading({ text }: { text?: string }): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
   return (
-    <View testID={testID} style={styles.middle}>
+    <View testID="loading" style={styles.middle}>
       <ActivityIndicator
         size="large"
         color={colours.primary}

@@ -46,11 +46,11 @@ export function IconButton({
   );
 }
 
-type FabProps = Pick<IconButtonProps, 'label' | 'testID' | 'onPress'> & { icon?: IconName };
+type FabProps = Pick<IconButtonProps, 'label' | 'testID' | 'onPress'>;
 
 /** A screen's main action. It goes in Screen's `fab` slot. */
-export function Fab({ icon = 'plus', ...rest }: FabProps): ReactElement {
-  return <IconButton {...rest} icon={icon} variant="filled" style={useStyles().fab} />;
+export function Fab(props: FabProps): ReactElement {
+  return <IconButton {...props} icon="plus" variant="filled" style={useStyles().fab} />;
 }
 
 const useStyles = makeStyles(({ colours, radius, shadow, size, space }) => ({

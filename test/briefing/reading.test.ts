@@ -50,24 +50,28 @@ describe('the routine', () => {
     );
   });
 
-  test('the hand-back keeps a dose whose step was removed, and orders the log by its times', () => {
-    const { sam, itemId, on, at } = evening();
+  test('the hand-back keeps a dose whose step was removed', () => {
+    const { sam, itemId, on } = evening();
     sam.adds('stepTicks', { itemId, step: step('20:30', '5 ml', true) });
-    sam.adds('notes', { itemId, logKind: 'sleep', loggedAt: at('2027-01-09', '00:10') });
-    sam.adds('notes', { itemId, logKind: 'meal', loggedAt: at('2027-01-08', '20:10') });
-    sam.adds('notes', { itemId, body: 'Is this the gate?', photoCount: 1 });
-    const summary = summarise(
-      [step('21:00', 'Bed')],
-      on('stepTicks', itemId),
-      on('notes', itemId),
-      at('2027-01-08', '20:00'),
-    );
-    expect(summary).toMatchObject({
+    expect(summarise([step('21:00', 'Bed')], on('stepTicks', itemId), [], null)).toMatchObject({
       medicine: [{ step: { text: '5 ml' } }],
       notDone: [{ step: { text: 'Bed' } }],
-      log: [{ logKind: 'meal' }, { logKind: 'sleep' }],
-      withPhotos: [],
     });
+  });
+
+  test('the hand-back orders the log by the logged times', () => {
+    const { sam, itemId, on, at } = evening();
+    sam.adds('notes', { itemId, logKind: 'sleep', loggedAt: at('2027-01-09', '00:10') });
+    sam.adds('notes', { itemId, logKind: 'meal', loggedAt: at('2027-01-08', '20:10') });
+    const { log } = summarise([], [], on('notes', itemId), null);
+    expect(log).toMatchObject([{ logKind: 'meal' }, { logKind: 'sleep' }]);
+  });
+
+  test('the hand-back omits a photo that was sent before the event', () => {
+    const { sam, itemId, on, at } = evening();
+    sam.adds('notes', { itemId, body: 'Is this the gate?', photoCount: 1 });
+    const { withPhotos } = summarise([], [], on('notes', itemId), at('2027-01-08', '20:00'));
+    expect(withPhotos).toEqual([]);
   });
 });
 

@@ -113,10 +113,10 @@ describe('a list on screen', () => {
     maya.adds('notes', { itemId, body: 'On the fridge' });
     rows.write('items', itemId, structuredClone(rows.get('items', itemId)));
     list.select(rows);
-    expect(list.isUntidy(rows)).toBe(false);
+    expect(list.hasStaleOrder(rows)).toBe(false);
     change(itemId, null, { status: 'done' });
     list.select(rows);
-    expect([make.mock.calls.length, list.isUntidy(rows)]).toEqual([1, true]);
+    expect([make.mock.calls.length, list.hasStaleOrder(rows)]).toEqual([1, true]);
   });
 
   it('follows a job that is reopened elsewhere, moved or deleted', () => {

@@ -2,8 +2,6 @@ import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { createDatabase, findPostgres, runSql } from '../../dev/database';
 
-export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
-
 /** An empty database of its own. A server migrates it when it starts. */
 export async function createTestDatabase() {
   const serverUrl = await findPostgres();

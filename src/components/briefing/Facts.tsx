@@ -9,6 +9,7 @@ import { describeMoment, formatClock } from '../../lib/format/dates';
 import { nameOf } from '../../lib/format/people';
 import type { LogEntry, MedicineRecords } from '../../lib/views/handBack';
 import { LOG_ICONS } from '../../lib/views/logKinds';
+import { getLogTime } from '../../lib/views/notes';
 import type { StepState } from '../../lib/views/routine';
 import type { ColourName } from '../../theme';
 import { Card, Column, Icon, Row, Text, type IconName } from '../../ui';
@@ -68,7 +69,7 @@ export function StepFact({ step, ticks, ended }: StepState & { ended: boolean })
 
 export function LogFact({ entry }: { entry: LogEntry }): ReactElement {
   const { logKind, logFor, body } = entry;
-  const when = describeMoment(entry.loggedAt ?? entry.createdAt, useHere());
+  const when = describeMoment(getLogTime(entry), useHere());
   return (
     <Fact
       icon={LOG_ICONS[logKind]}

@@ -1,6 +1,7 @@
+import { findPinnedNotes } from '@porchnote/core/pins';
 import type { ReactElement } from 'react';
 
-import { useClient, useFind, useHousehold } from '../../hooks';
+import { useClient, useHousehold, useReplica } from '../../hooks';
 import type { Briefed } from '../../hooks/useBriefing';
 import { t } from '../../i18n';
 import { briefingSheet } from '../../lib/briefing/sheet';
@@ -11,12 +12,10 @@ export function PrintButton({ job, info }: Briefed): ReactElement {
   const { ports, now } = useClient();
   const { timeZone } = useHousehold();
   const { printer } = ports;
-  const notes = useFind('notes', 'itemId', job.item.id);
+  const { rows } = useReplica();
 
   const print = async (): Promise<void> => {
-    const pinnedTexts = notes
-      .filter((note) => note.pinnedAt && !note.deletedAt)
-      .map(({ body }) => body);
+    const pinnedTexts = findPinnedNotes(rows, job.item.id).map(({ body }) => body);
     const html = briefingSheet({ job, info, pinnedTexts }, timeZone, now.getState());
     if (!printer.sharePdf) return printer.print(html);
     const way = await choose({

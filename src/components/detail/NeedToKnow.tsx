@@ -1,6 +1,6 @@
 // The description and the pins of the job's own part, which for a later part are carried copies.
 import type { Item, Note } from '@porchnote/core/model';
-import { ascending } from '@porchnote/core/time';
+import { findPinnedNotes } from '@porchnote/core/pins';
 import { Fragment, type ReactElement } from 'react';
 
 import { useMember, useRowsShallow } from '../../hooks';
@@ -15,12 +15,7 @@ type OnMenu = (noteId: string) => void;
 
 export function NeedToKnow({ item, onMenu }: { item: Item; onMenu: OnMenu }): ReactElement | null {
   const description = item.description.trim();
-  const pins = useRowsShallow((rows) =>
-    rows
-      .find('notes', 'itemId', item.id)
-      .filter((note) => note.pinnedAt && !note.deletedAt)
-      .sort((a, b) => ascending(a.pinnedAt ?? '', b.pinnedAt ?? '') || ascending(a.id, b.id)),
-  );
+  const pins = useRowsShallow((rows) => findPinnedNotes(rows, item.id));
   if (!description && pins.length === 0) return null;
   return (
     <Card tone="note" testID="need-to-know">

@@ -32,8 +32,8 @@ import { PendingIcon } from '../sync/PendingIcon';
 import { Marked } from './Marked';
 import { RowMeta } from './RowMeta';
 
-/** Below this, or with large text, the marks stack up so that the title keeps its width. */
-const ROOMY_WIDTH = 350;
+/** Below this `width / fontScale`, the trailing icons stack so that the title keeps its width. */
+const COMPACT_BREAKPOINT = 350;
 
 interface ItemRowProps {
   entry: Listed;
@@ -66,8 +66,8 @@ function JobRow({
   const pending = usePending(item.id);
   const assignees = useAll('memberships').filter(({ userId }) => item.assigneeIds.includes(userId));
   const { width, fontScale } = useWindowDimensions();
-  const cramped = width / fontScale < ROOMY_WIDTH;
-  const maxTitleLines = cramped ? 4 : 2;
+  const isCompact = width / fontScale < COMPACT_BREAKPOINT;
+  const maxTitleLines = isCompact ? 4 : 2;
   const isPrivate = item.visibility === 'private';
   const category = useRow('categories', item.categoryId);
 
@@ -107,7 +107,7 @@ function JobRow({
         }
         meta={<RowMeta {...facts} categoryName={underCategory ? undefined : facts.categoryName} />}
         trailing={
-          <View style={cramped ? styles.stacked : styles.beside}>
+          <View style={isCompact ? styles.trailingColumn : styles.trailingRow}>
             {pending && <PendingIcon id={item.id} />}
             {isPrivate && <Icon name="lock-outline" size={16} tone="secondary" />}
             {notes.count > 0 && <NoteCount item={item} />}
@@ -129,6 +129,6 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement 
 });
 
 const styles = StyleSheet.create({
-  beside: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  stacked: { alignItems: 'flex-end', gap: space.xs },
+  trailingRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  trailingColumn: { alignItems: 'flex-end', gap: space.xs },
 });

@@ -12,7 +12,9 @@ import { ItemRow } from '../items/ItemRow';
 import { LONG_LIST } from '../items/JobList';
 import { SearchQuote } from './SearchQuote';
 
-const FEW_RESULTS = 8;
+/** Up to this many results render in one batch. */
+const SINGLE_BATCH_LIMIT = 8;
+const ROWS_ABOVE_KEYBOARD = 4;
 const FIRST_QUOTES = 2;
 const MORE_QUOTES = 20;
 
@@ -53,9 +55,11 @@ export function SearchResults({ query }: { query: string }): ReactElement {
   return (
     <FlatList
       {...LONG_LIST}
-      // A new search starts at the top, and of many results draws those above the keyboard first.
+      // The key resets the scroll offset for a new query.
       key={words.join(' ')}
-      initialNumToRender={results.length > FEW_RESULTS ? FEW_RESULTS / 2 : FEW_RESULTS}
+      initialNumToRender={
+        results.length > SINGLE_BATCH_LIMIT ? ROWS_ABOVE_KEYBOARD : SINGLE_BATCH_LIMIT
+      }
       updateCellsBatchingPeriod={0}
       maxToRenderPerBatch={5}
       testID="search-results"

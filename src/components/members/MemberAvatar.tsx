@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { useAll, useMember } from '../../hooks';
 import { usePhotoUri, usePhotoUris } from '../../hooks/usePhotos';
-import { nameOf } from '../../lib/format/people';
+import { compareJoinOrder, nameOf } from '../../lib/format/people';
 import type { PhotoUri } from '../../lib/photos/album';
 import { portraitRef } from '../../lib/photos/names';
 import { Avatar, AvatarStack, type AvatarPerson } from '../../ui';
@@ -24,11 +24,11 @@ export function MemberAvatar({ userId, size }: { userId: string; size?: number }
 export function MemberAvatars({ userIds }: { userIds: readonly string[] }): ReactElement {
   const all = useAll('memberships');
   // As text, so that a new list of the same people costs nothing.
-  const wanted = userIds.join();
-  // `colour` follows the join order, whereas the order of `all` changes with each sync.
+  const joinedUserIds = userIds.join();
+  // The order of `all` changes with each sync.
   const members = useMemo(
-    () => all.filter(({ userId }) => wanted.includes(userId)).sort((a, b) => a.colour - b.colour),
-    [all, wanted],
+    () => all.filter(({ userId }) => joinedUserIds.includes(userId)).sort(compareJoinOrder),
+    [all, joinedUserIds],
   );
   const uris = usePhotoUris(useMemo(() => members.map(portraitOf), [members]));
   return <AvatarStack people={members.map((member, index) => personOf(member, uris[index]))} />;

@@ -9,6 +9,7 @@ import { t } from '../../i18n';
 import { describeMoment, formatTime } from '../../lib/format/dates';
 import { findMentions } from '../../lib/text/mentions';
 import { LOG_ICONS } from '../../lib/views/logKinds';
+import { getLogTime } from '../../lib/views/notes';
 import { Badge, Caption, Column, Row, Text } from '../../ui';
 import { Photos } from '../photos/Photos';
 import { LinkedText } from './LinkedText';
@@ -34,7 +35,7 @@ export function NoteContent({ note, selectable = true }: NoteContentProps): Reac
 
 function LogTag({ note, kind }: { note: Note; kind: LogKind }): ReactElement {
   const here = useHere();
-  const at = note.loggedAt ?? note.createdAt;
+  const at = getLogTime(note);
   const sameDay = dayOf(at, here.zone) === dayOf(note.createdAt, here.zone);
   const when = sameDay ? formatTime(at, here.zone) : describeMoment(at, here);
   return (

@@ -1,4 +1,5 @@
 // An item's page as one list: its head, every note and quiet line, and its foot.
+import { getOriginalNoteId } from '@porchnote/core/ids';
 import type { Item } from '@porchnote/core/model';
 import { useImperativeHandle, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -52,7 +53,7 @@ export function Thread(props: ThreadProps): ReactElement {
 
   // A link may name a pin's original or a carried copy, and the thread holds only one of them.
   const origin = useRow('notes', noteId)?.copyOf ?? noteId;
-  const linkedId = origin && notes.find((note) => (note.copyOf ?? note.id) === origin)?.id;
+  const linkedId = origin && notes.find((note) => getOriginalNoteId(note) === origin)?.id;
   const [openedAt, setOpenedAt] = useState<string>();
   if (linkedId !== openedAt) {
     setOpenedAt(linkedId);

@@ -4,7 +4,7 @@ import type { Connection } from '../../ports/device';
 import { onForeground } from './connection';
 
 export function phoneConnection(serverUrl: string): Connection {
-  // Left alone, NetInfo would probe an address of Google's.
+  // NetInfo's default `reachabilityUrl` is a Google host.
   configure({
     reachabilityUrl: `${serverUrl}/health`,
     reachabilityTest: async ({ status }) => status === 200,

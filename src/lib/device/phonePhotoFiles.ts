@@ -4,25 +4,25 @@ import { shareAsync } from 'expo-sharing';
 
 import type { PhotoFiles } from '../../ports/photos';
 
-/** Not in the cache folder, which the system may empty of photos that are still unsent. */
+/** Uses the document directory, because the OS may evict unsent photos from the cache. */
 export function phonePhotoFiles(userId: string): PhotoFiles {
-  const folder = new Directory(Paths.document, 'photos', userId);
-  const fileOf = (name: string): File => new File(folder, `${name}.jpg`);
-  const existing = (name: string): File | null => (fileOf(name).exists ? fileOf(name) : null);
+  const directory = new Directory(Paths.document, 'photos', userId);
+  const getFile = (name: string): File => new File(directory, `${name}.jpg`);
+  const findFile = (name: string): File | null => (getFile(name).exists ? getFile(name) : null);
   return {
     names: async () =>
-      folder.exists ? folder.list().map(({ name }) => name.replace(/\.jpg$/, '')) : [],
+      directory.exists ? directory.list().map(({ name }) => name.replace(/\.jpg$/, '')) : [],
     async write(name, jpeg) {
-      folder.create({ intermediates: true, idempotent: true });
-      // Under another name first, so that a full disk leaves no half of a photo under this one.
-      const partial = fileOf('partial');
+      directory.create({ intermediates: true, idempotent: true });
+      // Writes a temporary file and renames it, so a full disk cannot leave `name` truncated.
+      const partial = getFile('partial');
       partial.write(new Uint8Array(jpeg));
-      existing(name)?.delete();
-      partial.rename(fileOf(name).name);
+      findFile(name)?.delete();
+      partial.rename(getFile(name).name);
     },
-    read: async (name) => existing(name)?.arrayBuffer() ?? null,
-    uri: async (name) => existing(name)?.uri ?? null,
-    remove: async (names) => names.forEach((name) => existing(name)?.delete()),
-    saveCopy: (name) => shareAsync(fileOf(name).uri, { mimeType: 'image/jpeg' }),
+    read: async (name) => findFile(name)?.arrayBuffer() ?? null,
+    uri: async (name) => findFile(name)?.uri ?? null,
+    remove: async (names) => names.forEach((name) => findFile(name)?.delete()),
+    saveCopy: (name) => shareAsync(getFile(name).uri, { mimeType: 'image/jpeg' }),
   };
 }

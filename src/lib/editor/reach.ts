@@ -1,10 +1,10 @@
 // What an edit reaches: which dates of a series, and which people.
 import { canSee, type Sharing } from '@porchnote/core/access';
 import type { Membership } from '@porchnote/core/model';
-import { anchorOf, nextDayOfPart, partsOf, SCHEDULE_FIELDS } from '@porchnote/core/schedule';
+import { getAnchorDay, nextDayOfPart, partsOf, SCHEDULE_FIELDS } from '@porchnote/core/schedule';
 import type { RowReader } from '@porchnote/core/tables';
-import { dayOf } from '@porchnote/core/time';
 
+import { compareJoinOrder } from '../format/people';
 import { hasBriefing } from '../views/briefing';
 import { linkTo, type JobLink } from '../views/job';
 import { editedDay, isOffItsRepeat, patchOf, savedItemId, type Edit, type Scope } from './changes';
@@ -32,7 +32,7 @@ export function readerChanges(
   const { item } = edit.job;
   const after = sharingAfter(edit);
   const members = [...rows.find('memberships', 'householdId', item.householdId)].sort(
-    (a, b) => a.colour - b.colour,
+    compareJoinOrder,
   );
   return {
     gained: members.filter((member) => canSee(member, after) && !canSee(member, item)),
@@ -45,8 +45,8 @@ function startsItsSeries(rows: RowReader, edit: Edit): boolean {
     job: { item },
     zone,
   } = edit;
-  const anchor = anchorOf(item);
-  const first = anchor && nextDayOfPart(item, zone, dayOf(anchor, zone));
+  const anchorDay = getAnchorDay(item, zone);
+  const first = anchorDay && nextDayOfPart(item, zone, anchorDay);
   return partsOf(rows, item).length === 1 && first === editedDay(edit);
 }
 

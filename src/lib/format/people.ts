@@ -10,3 +10,8 @@ export function nameOf(member: Pick<Membership, 'displayName'> | undefined): str
 export function namesOf(members: readonly (Membership | undefined)[]): string {
   return t.schedule.list(members.map(nameOf));
 }
+
+/** Sorts members in the order that they first joined, which `colour` records. */
+export function compareJoinOrder(a: Membership, b: Membership): number {
+  return a.colour - b.colour;
+}

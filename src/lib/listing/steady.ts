@@ -13,7 +13,7 @@ export interface Listing {
 export interface SteadyListing<L> {
   select: (rows: RowStore) => L;
   /** A row was ticked or unticked in place, and may belong elsewhere by now. */
-  isUntidy: (rows: RowStore) => boolean;
+  hasStaleOrder: (rows: RowStore) => boolean;
 }
 
 function edited({ before, after }: RowMove<Item>): boolean {
@@ -66,6 +66,6 @@ export function steadyListing<L extends Listing>(make: (rows: RowStore) => L): S
       }
       return last.listing;
     },
-    isUntidy: (rows) => last?.ticks === ticksSinceMove(rows) && last.ticks.length > last.known,
+    hasStaleOrder: (rows) => last?.ticks === ticksSinceMove(rows) && last.ticks.length > last.known,
   };
 }

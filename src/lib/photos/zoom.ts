@@ -23,7 +23,7 @@ function clampValue(value: number, min: number, max: number): number {
 }
 
 /** The midpoint and distance of the first two touches. The distance of a single touch is 0. */
-function measureTouches([first = NO_ZOOM, second = first]: readonly Point[]) {
+function measureTouches([first = { x: 0, y: 0 }, second = first]: readonly Point[]) {
   return {
     x: (first.x + second.x) / 2,
     y: (first.y + second.y) / 2,

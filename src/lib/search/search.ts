@@ -1,5 +1,5 @@
 // Finds the items that hold every word typed, in any order and anywhere on the item.
-import { seriesKey } from '@porchnote/core/ids';
+import { getOriginalNoteId, seriesKey } from '@porchnote/core/ids';
 import type { Item } from '@porchnote/core/model';
 import type { RowStore } from '@porchnote/core/rowStore';
 import { ascending, instantOf } from '@porchnote/core/time';
@@ -77,7 +77,7 @@ export function quotesOf(
         ? wordsIn(folded, lacking) > 0
         : count === words.length && source !== 'title';
     const note = source === 'note' ? rows.get('notes', passage.rowId) : undefined;
-    const key = note ? (note.copyOf ?? note.id) : `${source} ${text}`;
+    const key = note ? getOriginalNoteId(note) : `${source} ${text}`;
     const isMain = note ? !note.copyOf : itemId === standing.item.id;
     if (adds && (isMain || !quotes.has(key))) {
       quotes.set(key, { passage, count, written: note?.createdAt ?? 'current' });

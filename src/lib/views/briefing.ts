@@ -18,6 +18,7 @@ import type { RowReader } from '@porchnote/core/tables';
 import { addDays, addMs, ascending, dayOf, HOUR_MS } from '@porchnote/core/time';
 
 import type { Here } from '../format/dates';
+import { compareJoinOrder } from '../format/people';
 import { jobsOf, type Job } from './job';
 
 export interface Reader {
@@ -82,7 +83,7 @@ export function readersOf(
   const caregivers = caregiversOf(item, info, members);
   return members
     .filter((member) => canSee(member, item))
-    .sort((a, b) => a.colour - b.colour)
+    .sort(compareJoinOrder)
     .map((member): Reader => {
       const read = reads.find(({ userId }) => userId === member.userId);
       const reader = { member, read, isCaregiver: caregivers.includes(member) };

@@ -2,6 +2,7 @@
 import type { Instant, LogKind, Note, RoutineStep, StepTick } from '@porchnote/core/model';
 import { addMs, ascending, DAY_MS } from '@porchnote/core/time';
 
+import { getLogTime } from './notes';
 import { tickedSteps, type StepState } from './routine';
 
 export type LogEntry = Note & { logKind: LogKind };
@@ -38,7 +39,7 @@ export function summarise(
     stepCount: ticked.length + open.length,
     log: notes
       .filter((note): note is LogEntry => note.logKind !== null)
-      .sort((a, b) => ascending(a.loggedAt ?? a.createdAt, b.loggedAt ?? b.createdAt)),
+      .sort((a, b) => ascending(getLogTime(a), getLogTime(b))),
     withPhotos: notes.filter(
       (note) => note.photoCount > 0 && (note.logKind || note.createdAt >= (start ?? '')),
     ),
@@ -58,7 +59,7 @@ export function selectRecentMedicine(summary: HandBackSummary, now: Instant): Me
       ({ ticks }) => ticks.length === 0 || ticks.some(({ tickedAt }) => tickedAt >= since),
     ),
     entries: summary.log.filter(
-      (entry) => entry.logKind === 'medicine' && (entry.loggedAt ?? entry.createdAt) >= since,
+      (entry) => entry.logKind === 'medicine' && getLogTime(entry) >= since,
     ),
   };
 }

@@ -1,5 +1,6 @@
 // An item's notes as one thread. Results are remembered until one of its notes changes.
-import type { Item, Membership, Note } from '@porchnote/core/model';
+import { getOriginalNoteId } from '@porchnote/core/ids';
+import type { Instant, Item, Membership, Note } from '@porchnote/core/model';
 import { partsOf } from '@porchnote/core/schedule';
 import type { RowReader } from '@porchnote/core/tables';
 import { addMs, ascending, DAY_MS } from '@porchnote/core/time';
@@ -21,7 +22,7 @@ export function notesOf(rows: RowReader, item: Item): readonly Note[] {
 
   const byOrigin = new Map<string, Note>();
   for (const note of sources.flat()) {
-    const origin = note.copyOf ?? note.id;
+    const origin = getOriginalNoteId(note);
     if (!note.deletedAt && !(note.copyOf && byOrigin.has(origin))) byOrigin.set(origin, note);
   }
   const notes = [...byOrigin.values()].sort(
@@ -34,4 +35,9 @@ export function notesOf(rows: RowReader, item: Item): readonly Note[] {
 export function isUnread(note: Note, { userId, joinedAt }: Reader): boolean {
   if (note.authorId === userId || note.deletedAt || note.seenBy.includes(userId)) return false;
   return note.createdAt >= joinedAt || addMs(note.createdAt, NEWS_BEFORE_JOINING_MS) >= joinedAt;
+}
+
+/** When the logged event happened, which may differ from when the entry was written. */
+export function getLogTime(note: Note): Instant {
+  return note.loggedAt ?? note.createdAt;
 }
