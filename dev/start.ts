@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { pino } from 'pino';
 import { startServer } from '../backend/src/server';
 import { ensureDatabase } from './database';
-import { DEMO_HOUSEHOLD_NAME, DEMO_LOGINS, DEMO_PASSWORD } from './demo/family';
+import { DEMO_LOGINS, DEMO_PASSWORD } from './demo/family';
 import { ensureDemoSeeded } from './demo/seed';
 import { startExpo, waitUntilListening } from './expo';
 import { findFreePort } from './ports';
@@ -17,7 +17,6 @@ function printWelcome(appUrl: string, apiUrl: string, hasDemo: boolean): void {
   const demoLines = [
     `Demo logins, all with the password ${DEMO_PASSWORD}`,
     ...DEMO_LOGINS.map(({ role, email }) => `  ${role.padEnd(8)} ${email}`),
-    `Their household "${DEMO_HOUSEHOLD_NAME}" is reset at each day's first start. Rename it to keep your changes.`,
   ];
   console.log(
     [

@@ -7,7 +7,7 @@ import { addDays, dayOf, instantOf, MINUTE_MS, toInstant } from '@porchnote/core
 import axios, { type AxiosInstance } from 'axios';
 
 export const DEMO_PASSWORD = 'porchnote-demo';
-export const DEMO_HOUSEHOLD_NAME = 'Home';
+const DEMO_HOUSEHOLD_NAME = 'Home';
 
 export const DEMO_LOGINS = [
   { name: 'Maya', email: 'maya@example.com', role: 'owner' },
@@ -33,7 +33,7 @@ export const day = (fromToday: number): Day => addDays(dayOf(minutesAgo(0), time
 export const at = (fromToday: number, time: ClockTime = '00:00'): Instant =>
   instantOf(day(fromToday), time, timeZone);
 
-async function deletePreviousDemoHousehold(owner: Person): Promise<void> {
+async function deleteIncompleteDemoHousehold(owner: Person): Promise<void> {
   const { data: user } = await owner.http.get<User>('/me');
   const previous = user.households.find(
     ({ name, role }) => name === DEMO_HOUSEHOLD_NAME && role === 'owner',
@@ -76,7 +76,7 @@ export async function gatherFamily(
   }
 
   const maya = await signUp(DEMO_LOGINS[0]);
-  await deletePreviousDemoHousehold(maya);
+  await deleteIncompleteDemoHousehold(maya);
   const household = { name: DEMO_HOUSEHOLD_NAME, timeZone };
   householdId = (await maya.http.post<Household>('/households', household)).data.id;
 

@@ -20,19 +20,14 @@ const seedDemo = (nextMail = readNextMail) =>
 const listHouseholds = () => server.database.sql('select id, name from households order by name');
 const backdateSeed = () => server.database.sql('update dev.completed_seeds set day = day - 7');
 
-test('a start on a later day replaces the demo household and keeps other households', async () => {
+test('a start on a later day keeps the demo household', async () => {
   await seedDemo();
-  const maya = await signUp(server, 'Maya', { email: 'maya@example.com' });
-  await maya.createHousehold('Scratch');
-  const [staleDemo, scratch] = await listHouseholds();
+  const expectedHouseholds = await listHouseholds();
   await backdateSeed();
 
   await seedDemo();
 
-  expect(await listHouseholds()).toEqual([
-    { name: 'Home', id: expect.not.stringContaining(staleDemo.id) },
-    scratch,
-  ]);
+  expect(await listHouseholds()).toEqual(expectedHouseholds);
 });
 
 test('a start after an interrupted seed creates one complete demo household', async () => {

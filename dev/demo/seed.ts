@@ -1,4 +1,4 @@
-// Keeps the demo household complete and dated around today.
+// Seeds the demo household once per database.
 import { runSql } from '../database';
 import { seedCare } from './care';
 import { day, DEMO_LOGINS, gatherFamily } from './family';
@@ -23,8 +23,8 @@ async function isDemoDatabase(databaseUrl: string): Promise<boolean> {
 }
 
 /**
- * Replaces the demo household unless a seed completed today, which also repairs an interrupted
- * seed. Returns whether the database has the demo.
+ * Redoes an interrupted seed, and leaves a completed one unchanged. Returns whether the database
+ * has the demo.
  */
 export async function ensureDemoSeeded({
   databaseUrl,
@@ -37,15 +37,12 @@ export async function ensureDemoSeeded({
     `create schema if not exists dev;
     create table if not exists dev.completed_seeds (day date not null)`,
   );
-  const today = day(0);
-  const seedsToday = await runSql(databaseUrl, 'select from dev.completed_seeds where day = $1', [
-    today,
-  ]);
-  if (seedsToday.length > 0) return true;
+  const completedSeeds = await runSql(databaseUrl, 'select from dev.completed_seeds');
+  if (completedSeeds.length > 0) return true;
 
   const family = await gatherFamily(apiUrl, nextMail);
   await seedWeek(family);
   await seedCare(family);
-  await runSql(databaseUrl, 'insert into dev.completed_seeds values ($1)', [today]);
+  await runSql(databaseUrl, 'insert into dev.completed_seeds values ($1)', [day(0)]);
   return true;
 }
