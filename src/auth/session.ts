@@ -126,7 +126,7 @@ export class Session {
   /** How many changes, photos and undelivered texts a sign-out would lose. */
   unsentCount(): number {
     return [
-      ...this.replicas.map(({ store }) => store.getState().pendingCount),
+      ...this.replicas.map((replica) => replica.countUnsentOps()),
       ...[...this.extensions.values()].map((each) => each.unsentCount?.() ?? 0),
     ].reduce((sum, count) => sum + count, Object.keys(this.unsent.store.getState()).length);
   }

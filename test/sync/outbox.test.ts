@@ -15,6 +15,7 @@ import {
   expectConverged,
   found,
   gate,
+  launch,
   parents,
 } from './family';
 
@@ -168,4 +169,16 @@ test('long ops are sent in requests that stay within the limits', async () => {
   await maya.sync();
   expect(Math.max(...sizes)).toBeLessThan(LIMITS.bodyBytes / 4);
   expect(world.data.rows.all('items')).toHaveLength(400);
+});
+
+test('the sign-out warning counts the unsent ops of a household that has no cache', async () => {
+  const { maya, itemId } = await parents(world);
+  maya.device.network.setOnline(false);
+  await maya.send(addNote(itemId, 'Bring goggles'));
+  maya.client.stop();
+  await maya.client.session.shelves.cache.within(maya.home().id).clear();
+
+  const restarted = await launch(maya.device);
+
+  expect(restarted.client.session.unsentCount()).toBe(1);
 });

@@ -108,6 +108,12 @@ export class Replica {
     await this.jobs.save.run();
   }
 
+  /** Reads the outbox, because `pendingCount` is not published while there is no usable cache. */
+  countUnsentOps(): number {
+    const ops = this.context.outbox.of(this.id);
+    return ops.filter((op) => op.stage !== 'acknowledged' && !isReadMark(op)).length;
+  }
+
   request(job: 'push' | 'pull'): void {
     this.jobs[job].request();
   }
@@ -256,10 +262,7 @@ export class Replica {
   }
 
   private pending(): Pick<ReplicaState, 'pendingIds' | 'pendingCount'> {
-    const unsent = this.context.outbox
-      .of(this.id)
-      .filter((op) => op.stage !== 'acknowledged' && !isReadMark(op));
-    return { pendingIds: this.view.pendingIds(), pendingCount: unsent.length };
+    return { pendingIds: this.view.pendingIds(), pendingCount: this.countUnsentOps() };
   }
 
   private publish(state: Partial<ReplicaState> = {}): void {
