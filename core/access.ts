@@ -51,6 +51,11 @@ export function maySpread(from: Sharing, to: Sharing): boolean {
   );
 }
 
+/** Whether a note that `author` wrote on one part of a series is stored on `holder` instead. */
+export function canMoveNote(author: Member, from: Item, holder: Item): boolean {
+  return !holder.deletedAt && canWorkOn(author, holder) && maySpread(from, holder);
+}
+
 export function canInvite(member: Member, role: 'copilot' | 'helper'): boolean {
   return isManager(member) && (role === 'helper' || member.role === 'owner');
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { canSee, canWorkOn, maySpread } from '../access';
+import { canMoveNote, canSee, maySpread } from '../access';
 import * as field from '../fields';
 import { getOriginalNoteId, occurrenceId, seriesKey } from '../ids';
 import { LIMITS } from '../limits';
@@ -37,10 +37,12 @@ function changeEverywhere(tx: Transaction, note: Note, change: Partial<Note>): N
   return tx.put('notes', { ...note, ...change });
 }
 
+export function isNoteEmpty(note: Note): boolean {
+  return !note.body.trim() && note.photoCount === 0 && !note.logKind;
+}
+
 function requireContent(note: Note): void {
-  if (!note.body.trim() && note.photoCount === 0 && !note.logKind) {
-    throw invalid('Write something first.');
-  }
+  if (isNoteEmpty(note)) throw invalid('Write something first.');
 }
 
 /** Keeps the mentions of people who can see the item, and alerts those who are new. */
@@ -105,10 +107,7 @@ function findSeriesOccurrence(
   return seriesKey(tx.need('items', stored.itemId)) === item.seriesId ? stored : undefined;
 }
 
-/**
- * The occurrence that `ref` names, and the part that holds it now. The note stays on `named` if the
- * actor cannot work on that part, or if `maySpread` forbids the move.
- */
+/** The occurrence that `ref` names, and the part that holds it now if `canMoveNote` allows. */
 function resolveNoteTarget(
   tx: Transaction,
   named: Item,
@@ -118,10 +117,9 @@ function resolveNoteTarget(
   const occurrence = findSeriesOccurrence(tx, named, ref);
   const day = occurrence ? occurrence.day : (ref.day ?? null);
   const holder = occurrence ? tx.need('items', occurrence.itemId) : partHolding(tx, named, day);
-  const canMove = !holder.deletedAt && canWorkOn(tx.actor, holder) && maySpread(named, holder);
   const derivedOccurrenceId = day || !named.recurrence ? occurrenceId(named, day) : null;
   return {
-    item: canMove ? holder : named,
+    item: canMoveNote(tx.actor, named, holder) ? holder : named,
     occurrenceId: occurrence?.id ?? derivedOccurrenceId,
     day,
   };

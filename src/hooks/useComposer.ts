@@ -1,8 +1,9 @@
 // What the composer holds, and sending it. The text leaves the field only once its op is on disk.
-import { canWorkOn } from '@porchnote/core/access';
+import { canMoveNote } from '@porchnote/core/access';
 import { seriesIdOf } from '@porchnote/core/ids';
 import { LIMITS } from '@porchnote/core/limits';
 import type { Membership } from '@porchnote/core/model';
+import { isNoteEmpty } from '@porchnote/core/ops/notes';
 import { partHolding } from '@porchnote/core/schedule';
 import { countCodePoints } from '@porchnote/core/text';
 import { useRef, useState } from 'react';
@@ -63,7 +64,7 @@ export function useComposer(job: Job, onSending: (noteId: string) => void): Comp
   // In a series, a note lands on the part that holds its day, and that part decides who sees it.
   const itemId = useRows((rows) => {
     const holder = partHolding(rows, job.item, job.occurrence.day);
-    return canWorkOn(me, holder) ? holder.id : job.item.id;
+    return canMoveNote(me, job.item, holder) ? holder.id : job.item.id;
   });
   const copies = useRows((rows) => edited && rows.find('notes', 'copyOf', edited.id)) ?? [];
   const readers = useReaders(edited ? [edited, ...copies].map((each) => each.itemId) : [itemId]);
@@ -91,7 +92,7 @@ export function useComposer(job: Job, onSending: (noteId: string) => void): Comp
 
   async function save(): Promise<void> {
     if (!edited) return add();
-    if (!body && edited.photoCount === 0 && !edited.logKind) return setFailure(words.emptyEdit);
+    if (isNoteEmpty({ ...edited, body })) return setFailure(words.emptyEdit);
     if (body !== edited.body) {
       await send({ table: 'notes', op: 'update', payload: { id: edited.id, body, mentionIds } });
     }

@@ -4,8 +4,8 @@ import { canRead } from '@porchnote/core/access';
 import { addPhoto } from '@porchnote/core/ops/attachments';
 import { expect, test } from 'vitest';
 import { entriesFrom, entriesOn } from '../../src/lib/editor/checklist';
-import { jobsOf } from '../../src/lib/views/job';
-import { editor } from './editor';
+import { findJob, jobsOf, linkTo } from '../../src/lib/views/job';
+import { editor, ZONE } from './editor';
 
 const EARLY_DAY = '2027-01-11';
 const LATE_DAY = '2027-01-25';
@@ -66,6 +66,15 @@ test('a late completion of the last date applies to the part that replaced it', 
   sam.does('occurrences', 'update', { id: occurrence.id, itemId: item.id, status: 'done' });
   const statuses = listJobs().map((job) => job.occurrence.status);
   expect(statuses).toEqual(['open', 'open', 'open', 'done']);
+});
+
+test('the row of a completed last date opens that date after its part is replaced', () => {
+  const { editFuture, listJobs, rows, sam, clock } = createWeeklySeries();
+  const { occurrence } = editFuture(LATE_DAY, { when: { repeat: 'none' } });
+  sam.does('occurrences', 'update', { id: occurrence.id, status: 'done' });
+  editFuture(EARLY_DAY, { title: 'Walk' });
+  const link = linkTo(listJobs().at(-1));
+  expect(findJob(rows, link, ZONE, clock.now).occurrence.id).toBe(occurrence.id);
 });
 
 test('a series that was stopped stays stopped', () => {

@@ -1,5 +1,6 @@
 // Series edits that write to several parts, against the database's row security.
 import { randomUUID } from 'node:crypto';
+import { occurrenceId } from '@porchnote/core/ids';
 import { addDays, dayOf } from '@porchnote/core/time';
 import { expect, test } from 'vitest';
 import { createFamily } from '../support/client';
@@ -40,4 +41,15 @@ test('stopping a series on a ticked date leaves one occurrence with that tick', 
   await splitSeries(1, { recurrence: null });
   const { occurrences, checklistTicks } = (await owner.sync()).changes;
   expect(occurrences).toMatchObject([{ id: checklistTicks[0].occurrenceId }]);
+});
+
+test('a helper’s late completion is stored on the item that covers its date', async () => {
+  const { owner, helper, id } = await createDailySeries();
+  const [day, newId, assigneeIds] = [getDay(1), randomUUID(), [helper.id]];
+  await owner.write('items', 'update', { id, assigneeIds });
+  await owner.write('items', 'cover', { id, newId, day, assigneeIds });
+  const target = { id: occurrenceId({ id, seriesId: null }, day), itemId: id, day };
+  await helper.write('occurrences', 'update', { ...target, status: 'done' });
+  const { occurrences } = (await owner.sync()).changes;
+  expect(occurrences.filter(({ status }) => status === 'done')).toMatchObject([{ itemId: newId }]);
 });

@@ -85,7 +85,10 @@ export function findJob(rows: RowReader, link: JobLink, zone: string, now: Insta
     }
   }
   // A series whose repeat was switched off ends in a one-off, which has no day to be named by.
-  const last = !day && !named.recurrence && rows.get('occurrences', occurrenceId(named, null));
+  const last =
+    !day &&
+    !named.recurrence &&
+    rows.find('occurrences', 'itemId', named.id).find((occurrence) => !occurrence.day);
   if (last && last.status !== 'skipped') return { item: named, occurrence: last };
   return currentJob(rows, named, zone, now);
 }
