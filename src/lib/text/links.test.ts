@@ -55,8 +55,15 @@ test.each([
   'Call if the fever is over 101',
   'Call if her pulse is above 110',
   'Call me at 1120',
+  'The Wi-Fi password is 2025550142',
+  'wifi: 2025550142',
+  'Alarm code 202555014',
 ])('“%s” stays text', (text) => {
   for (const region of ['US', 'DE', 'NO']) expect(links(text, region)).toEqual([]);
+});
+
+test('a phone number that follows a passcode is still linked', () => {
+  expect(links('Gate code 4821 202 555 0142')).toEqual([['202 555 0142', 'tel:+12025550142']]);
 });
 
 test('a short emergency number can be called where the words say so', () => {

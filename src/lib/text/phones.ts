@@ -17,6 +17,9 @@ const NEVER_A_NUMBER = new RegExp(
     .join('|'),
   'gi',
 );
+/** A run of digits with no separators, directly after a label such as "Wi-Fi password:". */
+const LABELLED_PASSCODE =
+  /\b(?:wi-?fi(?: key)?|pass(?:word|code)?|pwd?|pin|code)(?: is)?[ :=#"“-]+\d{7,}/gi;
 const DIGIT_GROUPS = /\+?(?:\(\+?\d{1,5}\)|\d+)(?:[ .-]?(?:\(\d{1,5}\)|\d+))*/g;
 const NORTH_AMERICAN = /^(?:1[ .-])?(?:\(\d{3}\)[ -]?|\d{3}[ .-])\d{3}[ .-]\d{4}$/;
 const WITHOUT_AREA_CODE = /^[2-9]\d\d-\d{4}$/;
@@ -30,6 +33,10 @@ const MOST_GROUPS = 7;
 
 function digitsOf(text: string): string {
   return text.replace(/\D/g, '');
+}
+
+function maskText(text: string): string {
+  return '_'.repeat(text.length);
 }
 
 function isInternational(written: string): boolean {
@@ -98,7 +105,8 @@ export function findPhoneNumbers(typed: string, region: string | null): Link[] {
   const text = typed
     .replace(/[\u00a0\u2009\u202f]/g, ' ')
     .replace(/[\u2010-\u2013]/g, '-')
-    .replace(NEVER_A_NUMBER, (match) => '_'.repeat(match.length));
+    .replace(LABELLED_PASSCODE, maskText)
+    .replace(NEVER_A_NUMBER, maskText);
   const full = [...text.matchAll(DIGIT_GROUPS)].flatMap(({ 0: run, index }) => {
     const isCodeOrPrice = /[a-z$€£]/i.test(text.charAt(index - 1));
     if (run.length < DIGITS.fewest || (isCodeOrPrice && /^\d/.test(run))) return [];
