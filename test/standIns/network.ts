@@ -30,6 +30,12 @@ export class TestNetwork implements Connection {
     this.changes.emit(online);
   }
 
+  /** Fails every request and socket, without the connectivity event that `setOnline` emits. */
+  refuseConnections() {
+    this.online = false;
+    this.sockets.forEach((cut) => cut());
+  }
+
   blockSockets() {
     this.socketsWork = false;
     this.sockets.forEach((cut) => cut());

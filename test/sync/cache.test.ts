@@ -138,6 +138,14 @@ test('without a socket, news comes every 15 seconds and on returning to the app'
   await eventually(() => expect(dan.notes(itemId)).toContain('Returned'));
 });
 
+test('a server that refuses connections is detected before the first poll', async () => {
+  const { dan } = await parents(world);
+  const { network, clock } = dan.device;
+  network.refuseConnections();
+  clock.advance(1000);
+  await eventually(() => expect(dan.client.session.reachability.store.getState()).toBe('offline'));
+});
+
 test('when the cache cannot be written, sent ops stay on disk and the person is told once', async () => {
   const { maya, itemId } = await parents(world);
   maya.device.storage.rejects = (key) => key.includes('/cache/');

@@ -63,6 +63,8 @@ export class Live {
         this.open = false;
         if (code === TOKEN_REFUSED) await this.handlers.refreshUser().catch(ignore);
         if (!current) return;
+        // After one failed reconnect, an HTTP request tells a blocked socket from a server outage.
+        if (this.failures === 1) void this.handlers.refreshUser().catch(ignore);
         cancelRetry = this.clock.after(backoffMs(this.failures++), () => this.connect());
       },
     });
