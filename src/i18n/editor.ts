@@ -83,7 +83,12 @@ export const editor = {
 
   sharing: {
     heading: 'Who can see this',
-    onlyYou: 'Only you',
+    nobodyElse: {
+      household: 'You, and anyone who joins',
+      assignees: 'You, and any copilot who joins',
+      managers: 'You, and any copilot who joins',
+      private: 'Only you',
+    },
     viewers: 'Also let them read it',
     viewersHint: 'They can read everything on it, but can’t add notes or tick it off.',
     creatorOnly: (name: string): string => `Only ${name}, who created it, can make it private.`,
@@ -129,7 +134,7 @@ export const editor = {
       contactsNote: 'Who to call, with their numbers',
       routinesNote: 'Meals, bedtime, house rules',
     },
-    more: 'People, contacts and routine steps are added from the event’s page.',
+    more: 'This starts the caregiver briefing. Add people, contacts and routine steps from the event’s page.',
     hidden:
       'Only events show a caregiver briefing. This one is kept, hidden until this is an event again.',
     unsaved: 'Only events have caregiver info. Make this an event again to save what you wrote.',
@@ -153,6 +158,15 @@ export const editor = {
       `Earlier dates stay as they are, and ${names} can still see them.`,
   },
 
+  reuse: {
+    title: 'This event has already been used',
+    copy: 'Save as a new event',
+    copyHint:
+      'The new date gets a copy of the briefing, with nothing ticked. The notes, photos and log stay here.',
+    move: 'Only correct the date',
+    moveHint: 'Whatever was ticked, medicine too, will show as already done on the new date.',
+  },
+
   removed: {
     whileEditing: 'This item was removed. Saving keeps what’s written here as a new item.',
     saveAsNew: 'Save as a new item',
@@ -168,7 +182,9 @@ export const editor = {
     title: 'Someone else covers this date',
     who: 'Who covers it',
     explain:
-      'This date becomes an item of its own, with a copy of the description, checklist, photos, pinned notes, any briefing and any medicine logged that day. The other dates stay as they are.',
+      'This date becomes an item of its own, with a copy of the description, checklist, photos and pinned notes. The other dates stay as they are.',
+    briefing: 'The briefing and any medicine logged that day go with it.',
+    reconfirm: 'A caregiver who has tapped “Got it” will be asked again.',
     seenBy: (names: string): string => `${names} will see it.`,
     needsSomeone: 'Choose who covers it.',
     confirm: 'Hand over this date',

@@ -192,3 +192,18 @@ test('a step with a half-typed time is not saved without it', async ({ family, o
   await expect(byId(page, 'step-time-error')).toBeVisible();
   await expect(page.getByTestId('edit-step-0')).toHaveCount(0);
 });
+
+test('a used event that gets a new date shows its medicine as not given', async ({
+  family,
+  open,
+}) => {
+  const { owner, helper } = family;
+  const { itemId, drops } = await nightOut(family);
+  await helper.insert('stepTicks', { itemId, day: null, step: drops });
+  const page = await open(owner, `/edit/${itemId}`);
+  await byId(page, 'item-tomorrow').click();
+  await byId(page, 'item-editor-save').click();
+  await byId(page, 'choice-copy').click();
+  await byId(page, 'briefing-open').click();
+  await expect(byId(page, `step-${drops.id}`)).not.toBeChecked();
+});

@@ -5,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
 import { errorMessage, useMe, useMembers, useNewId, useSend } from '../../hooks';
+import { useBriefing } from '../../hooks/useBriefing';
 import { useHere } from '../../hooks/useHere';
 import { t } from '../../i18n';
 import { describeTiming } from '../../lib/format/dates';
@@ -21,6 +22,7 @@ export function CoverSheet({ job, onClose }: { job: Job; onClose: () => void }):
   const here = useHere();
   const members = useMembers();
   const createdBy = useMe().userId;
+  const hasBriefing = useBriefing(job.item) !== undefined;
   // The page below moves on to another date as soon as this one is gone from the series.
   const [occurrence] = useState(job.occurrence);
   const [newId] = useState(useNewId());
@@ -76,6 +78,7 @@ export function CoverSheet({ job, onClose }: { job: Job; onClose: () => void }):
         />
       </Field>
       <Text variant="meta">{words.explain}</Text>
+      {hasBriefing && <Text variant="meta">{`${words.briefing} ${words.reconfirm}`}</Text>}
       <Caption icon="eye-outline" testID="cover-readers">
         {words.seenBy(namesOf(members.filter((member) => canSee(member, sharing))))}
       </Caption>

@@ -46,7 +46,7 @@ export function PeopleFields({ createdBy }: { createdBy: string }): ReactElement
     members.filter((member) => member.userId !== me.userId && canSee(member, sharingAt(level)));
   const readers = (level: Visibility): string => {
     const others = otherReaders(level).map(nameOf);
-    return others.length > 0 ? t.schedule.list([t.editor.you, ...others]) : words.onlyYou;
+    return others.length > 0 ? t.schedule.list([t.editor.you, ...others]) : words.nobodyElse[level];
   };
   const isAssigned = ({ userId }: Membership): boolean => assigneeIds.includes(userId);
   const possibleViewers = members.filter((member) => !isManager(member) && !isAssigned(member));

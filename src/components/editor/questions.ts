@@ -7,6 +7,7 @@ import { exposedBy, readerChanges, scopesFor, scopeToApply } from '../../lib/edi
 import { chosenRepeat, firstDaysOf } from '../../lib/editor/when';
 import { describeRepeat, formatDay } from '../../lib/format/dates';
 import { namesOf } from '../../lib/format/people';
+import { briefingOf } from '../../lib/views/briefing';
 import { choose, confirm, type ChoiceOption } from '../../ui';
 
 /** How the series goes on, which a moved date or a changed repeat leaves in doubt. */
@@ -30,9 +31,12 @@ export async function askScope(rows: RowReader, edit: Edit): Promise<Scope | nul
   const day = formatDay(edit.from.when.day, 'long');
   const { lost } = readerChanges(rows, edit);
   const staysSeen = lost.length > 0 && scopeToApply(rows, edit, 'future') === 'future';
+  const coverHint = briefingOf(rows, edit.job.item)
+    ? `${words.coverHint(day)} ${t.editor.cover.reconfirm}`
+    : words.coverHint(day);
   const options: ChoiceOption<Scope>[] = [
     { key: 'once', icon: 'calendar-today', label: words.once, hint: words.onceHint(day) },
-    { key: 'cover', icon: 'calendar-today', label: words.once, hint: words.coverHint(day) },
+    { key: 'cover', icon: 'calendar-today', label: words.once, hint: coverHint },
     {
       key: 'future',
       icon: 'calendar-arrow-right',
@@ -49,6 +53,18 @@ export async function askScope(rows: RowReader, edit: Edit): Promise<Scope | nul
     options: options.filter(({ key }) => scopes.includes(key)),
   });
   return chosen && scopeToApply(rows, edit, chosen);
+}
+
+/** Resolves to null if the user returns to the form. */
+export function askCopyOrMove(): Promise<'copy' | 'move' | null> {
+  const words = t.editor.reuse;
+  return choose({
+    title: words.title,
+    options: [
+      { key: 'copy', icon: 'plus', label: words.copy, hint: words.copyHint },
+      { key: 'move', icon: 'calendar-arrow-right', label: words.move, hint: words.moveHint },
+    ],
+  });
 }
 
 /** Names those who will now read notes or a briefing that were written without them in mind. */

@@ -1,15 +1,16 @@
 import { useState } from 'react';
 
-import { useNewId, useReplica, useSend } from '../../hooks';
+import { useClient, useNewId, useReplica, useSend } from '../../hooks';
 import { useHere } from '../../hooks/useHere';
 import { useQueuePhotos } from '../../hooks/usePhotos';
 import { t } from '../../i18n';
 import { creationChanges, editChanges, heldNow, type Edit } from '../../lib/editor/changes';
 import type { ItemForm } from '../../lib/editor/form';
 import { linkAfter } from '../../lib/editor/reach';
+import { buildEventCopyChanges, isReusingEvent } from '../../lib/editor/reuse';
 import type { Job, JobLink } from '../../lib/views/job';
 import { showToast } from '../../ui';
-import { askScope, confirmNewReaders } from './questions';
+import { askCopyOrMove, askScope, confirmNewReaders } from './questions';
 
 /** What the editor opened on. It stays as it was, whatever arrives later. */
 export interface Opened {
@@ -24,6 +25,7 @@ export function useSaveItem(opened: Opened): (to: ItemForm) => Promise<JobLink |
   const send = useSend();
   const queuePhotos = useQueuePhotos();
   const { zone } = useHere();
+  const { now } = useClient();
   const [newId] = useState(useNewId());
 
   async function sendChanges(to: ItemForm): Promise<JobLink | null> {
@@ -36,6 +38,14 @@ export function useSaveItem(opened: Opened): (to: ItemForm) => Promise<JobLink |
       return { itemId: newId };
     }
     const edit: Edit = { job, from: opened.form, to, zone, newId };
+    if (isReusingEvent(rows, edit, now.getState())) {
+      const choice = await askCopyOrMove();
+      if (!choice) return null;
+      if (choice === 'copy') {
+        await send(buildEventCopyChanges(rows, edit));
+        return { itemId: newId };
+      }
+    }
     const scope = await askScope(rows, edit);
     if (!scope || !(await confirmNewReaders(rows, edit, scope))) return null;
     await send(editChanges(rows, edit, scope));

@@ -41,7 +41,7 @@ export function earlierBriefings(
 }
 
 /** Picks are copied by id, so the new briefing gets today's allergies and numbers. */
-export function copyOf(rows: RowReader, { info }: EarlierBriefing): BriefingFields {
+export function copyOf(rows: RowReader, { info }: Pick<EarlierBriefing, 'info'>): BriefingFields {
   return {
     ...fieldsOf(info),
     personIds: info.personIds.filter((id) => rows.get('carePeople', id)),
