@@ -1,5 +1,5 @@
 import { isManager } from '@porchnote/core/access';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { AddButton } from '../../src/components/items/AddButton';
 import { FiledList } from '../../src/components/lists/FiledList';
@@ -41,12 +41,14 @@ export function FolderScreen({ route, navigation }: ScreenProps<'Folder'>): Reac
     manager || holdsItems(rows, folderId) ? rows.get('folders', folderId) : undefined,
   );
   const parent = useRows(folderTree).find((node) => node.folder.id === folder?.parentId);
+  const name = folder?.name;
+  useEffect(() => navigation.setOptions({ title: name }), [navigation, name]);
   if (!folder && folderId !== UNFILED) {
     return <MissingFolder onLeave={() => navigation.popTo('Tabs', { screen: 'Lists' })} />;
   }
   return (
     <Screen
-      title={folder?.name ?? words.unfiled}
+      title={name ?? words.unfiled}
       testID="folder"
       scroll={false}
       banner={

@@ -67,7 +67,7 @@ export const care = {
   editor: {
     startFrom: 'Start from an earlier briefing',
     chooseAnother: 'Choose another briefing',
-    source: (title: string, day: string): string => `${title}, ${day}`,
+    source: (title: string, day: string): string => `${title} · ${day}`,
     age: (span: string | null): string => (span ? `Written ${span} ago` : 'Written today'),
     startedFrom: (source: string): string => `Started from ${source}`,
     checkCopy: (age: string): string =>

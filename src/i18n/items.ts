@@ -65,7 +65,7 @@ export const items = {
 
   deletion: {
     title: (title: string): string => `Delete “${title}”?`,
-    one: 'This date only',
+    one: 'Only this date',
     series: 'The whole series',
     seriesHint: 'Every date, past and future, with all its notes',
     deleted: (title: string): string => `Deleted “${title}”`,

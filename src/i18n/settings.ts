@@ -3,8 +3,8 @@ import { LIMITS } from '@porchnote/core/limits';
 
 export const settings = {
   editProfile: (name: string, email: string): string => `${name}, ${email}. Edit your profile`,
-  care: 'People, contacts and home',
-  careHint: 'What caregiver briefings are made from',
+  care: 'People and contacts',
+  careHint: 'Allergies, numbers and your address, for briefings',
   householdHint: 'Name, time zone, leaving',
   households: 'Your households',
   householdWithOwner: (household: string, owner: string): string => `${household} (${owner})`,
