@@ -12,6 +12,7 @@ import { Composer } from '../../src/components/notes/Composer';
 import { NoteMenu } from '../../src/components/notes/NoteMenu';
 import { ReadOnlyNotice } from '../../src/components/notes/ReadOnlyNotice';
 import { Thread, type ThreadHandle } from '../../src/components/notes/Thread';
+import { JUMP_BAR_HEIGHT } from '../../src/components/notes/ThreadJumps';
 import { SyncBanner } from '../../src/components/sync/SyncBanner';
 import { useMe } from '../../src/hooks';
 import { useJob } from '../../src/hooks/useJob';
@@ -60,6 +61,7 @@ function JobPage({ job, route, navigation }: ScreenProps<'Item'> & { job: Job })
       title={isTitleHidden ? item.title : t.items.kinds[item.kind]}
       testID="item"
       scroll={false}
+      toastOffset={JUMP_BAR_HEIGHT}
       banner={<SyncBanner />}
       actions={<ItemActions job={job} />}
       footer={

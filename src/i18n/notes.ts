@@ -65,6 +65,7 @@ export const notes = {
     addPhotos: 'Add photos',
     audience: (names: string): string => `${names} will see this`,
     nobodyElse: 'Only you will see this',
+    nobodyElseYet: 'Only you will see this, until others join',
     left: (left: number): string => `${left} left`,
     tooLong: (extra: string): string => `${extra}. Shorten it, or send it as two notes.`,
     mention: (name: string): string => `Mention ${name}`,

@@ -127,6 +127,12 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = { sm: 8, md: 12, lg: 16, xl: 20, pill: 999 } as const;
 
+/**
+ * Font scale limit for titles and docked controls. Beyond it they leave the content no height on a
+ * small screen. Body text and inputs scale without a limit.
+ */
+export const MAX_FONT_SCALE = 1.5;
+
 export const size = { target: 44, bar: 56, fab: 56, content: 640 } as const;
 
 export const shadow = {

@@ -1,10 +1,10 @@
 // A module of its own, so that Paper's Dialog is not evaluated at start-up.
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { t } from '../i18n';
-import { makeStyles } from '../theme';
+import { makeStyles, MAX_FONT_SCALE } from '../theme';
 import { Button } from './Button';
 import { CONFIRMED, type Confirmation } from './dialogs';
 import { layout } from './Layout';
@@ -23,11 +23,21 @@ export function ConfirmDialog({
   answer,
 }: Confirmation & Answerable): ReactElement {
   const styles = useStyles();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
   return (
     <View style={[layout.passThrough, styles.stage]}>
       <View testID="confirm" style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false}>
-          <Dialog.Title style={styles.title}>{title}</Dialog.Title>
+        <ScrollView
+          alwaysBounceVertical={false}
+          // Focusable only when it overflows, so that the cancel button takes the initial focus.
+          tabIndex={contentHeight > viewportHeight ? 0 : undefined}
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_, height) => setContentHeight(height)}
+        >
+          <Dialog.Title maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.title}>
+            {title}
+          </Dialog.Title>
           {!!message && (
             <Dialog.Content>
               <Text tone="secondary">{message}</Text>

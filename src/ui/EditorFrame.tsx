@@ -8,6 +8,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { t } from '../i18n';
+import { MAX_FONT_SCALE } from '../theme';
 import { Frame, TopBar, type FrameProps } from './Frame';
 import { IconButton } from './IconButton';
 import { layout } from './Layout';
@@ -80,7 +81,7 @@ export function EditorFrame({
             heading={1}
             centred
             numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={layout.fill}
           >
             {title}

@@ -27,6 +27,8 @@ export interface FrameProps {
   scrollRef?: Ref<ScrollView | null>;
   footer?: ReactNode;
   fab?: ReactNode;
+  /** The height of a bar that the body docks above the footer, which toasts must not cover. */
+  toastOffset?: number;
   children: ReactNode;
 }
 
@@ -45,6 +47,7 @@ export function Frame({
   scrollRef,
   footer,
   fab,
+  toastOffset = 0,
   testID,
   children,
 }: FrameProps & { header: ReactNode }): ReactElement {
@@ -56,7 +59,7 @@ export function Frame({
   const bodyInset = footer ? 0 : inset;
   const fabRoom = fab ? size.fab + space.lg : 0;
   const [footerHeight, setFooterHeight] = useState(0);
-  useToastClearance((tabBar ?? 0) + (footer ? footerHeight : inset) + fabRoom);
+  useToastClearance((tabBar ?? 0) + (footer ? footerHeight : inset) + fabRoom + toastOffset);
 
   return (
     <KeyboardAvoidingView

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../i18n';
-import { size, space } from '../theme';
+import { MAX_FONT_SCALE, size, space } from '../theme';
 import { Frame, TopBar, type FrameProps } from './Frame';
 import { IconButton } from './IconButton';
 import { Column, layout, Row } from './Layout';
@@ -45,7 +45,7 @@ export function Screen({ title, actions, onBack, ...frame }: ScreenProps): React
           variant="header"
           heading={1}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.title, !back && styles.titleAlone]}
         >
           {title}
@@ -86,7 +86,12 @@ export function TabScreen({
                 {eyebrow}
               </Text>
             )}
-            <Text variant="title" heading={1} numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            <Text
+              variant="title"
+              heading={1}
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {title}
             </Text>
           </View>

@@ -19,7 +19,7 @@ interface SectionProps {
 export function Section({ title, tone, action, testID, children }: SectionProps): ReactElement {
   return (
     <Column gap="sm" testID={testID} style={styles.section}>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text weight="bold" tone={tone} heading={2}>
           {title}
         </Text>

@@ -4,7 +4,7 @@ import { Animated, Easing, Platform, useWindowDimensions, View } from 'react-nat
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../i18n';
-import { makeStyles, size, space } from '../theme';
+import { makeStyles, MAX_FONT_SCALE, size, space } from '../theme';
 import { confirmDiscard, useQuestions } from './dialogs';
 import { IconButton } from './IconButton';
 import { FormScroll, useBottomInset } from './keyboard';
@@ -13,6 +13,7 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { SheetToasts } from './ToastHost';
 import { liftToastsTo, useToasts } from './toasts';
+import { useLeaveGuard } from './useLeaveGuard';
 
 interface PanelProps {
   title: string;
@@ -76,7 +77,13 @@ export function SheetPanel({
         ]}
       >
         <Row style={styles.header}>
-          <Text variant="header" heading={2} numberOfLines={3} style={layout.fill}>
+          <Text
+            variant="header"
+            heading={2}
+            numberOfLines={3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={layout.fill}
+          >
             {title}
           </Text>
           <IconButton
@@ -106,6 +113,12 @@ interface SheetProps extends PanelProps {
   dirty?: boolean;
 }
 
+/** A browser's back button bypasses the modal, and removes the screen that renders the sheet. */
+function ScreenRemovalGuard(): null {
+  useLeaveGuard(true);
+  return null;
+}
+
 function OpenSheet({ dirty, onClose, ...panel }: Omit<SheetProps, 'visible'>): ReactElement {
   const id = useId();
   useEffect(() => liftToastsTo(id), [id]);
@@ -118,6 +131,7 @@ function OpenSheet({ dirty, onClose, ...panel }: Omit<SheetProps, 'visible'>): R
     <Overlay label={panel.title} onClose={close} covered={underSheet || underQuestion}>
       <SheetPanel {...panel} onClose={close} />
       {!underSheet && <SheetToasts />}
+      {!!dirty && <ScreenRemovalGuard />}
     </Overlay>
   );
 }

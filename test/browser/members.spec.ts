@@ -168,3 +168,16 @@ test('the owner hands over, leaves and deletes their account; the new one winds 
   await expect(byId(dan, 'setup')).toBeVisible();
   expect((await copilot.ok('GET', '/me')).households).toEqual([]);
 });
+
+test('the browser’s back button asks before it discards text typed in a sheet', async ({
+  open,
+  family,
+}) => {
+  const page = await open(family.owner, '/settings');
+  await page.getByRole('button', { name: /^Members/ }).click();
+  await page.getByRole('button', { name: 'Invite someone' }).click();
+  await byId(page, 'invite-email').fill('gran@example.com');
+  await page.goBack();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+  await expect(byId(page, 'invite-email')).toHaveValue('gran@example.com');
+});

@@ -23,7 +23,7 @@ export function Details({ item }: { item: Item }): ReactElement {
   const here = useHere();
   const category = useRow('categories', item.categoryId);
   const folder = useRows(folderTree).find((node) => node.folder.id === item.folderId);
-  const readers = namesOf(useReaders([item.id]));
+  const readers = useReaders([item.id]);
   const editor = nameOf(useMember(item.updatedBy));
   const rule = t.items.visibilities[item.visibility];
   const reminders = [...item.reminderOffsets].sort((a, b) => b - a).map(t.items.reminder);
@@ -36,7 +36,7 @@ export function Details({ item }: { item: Item }): ReactElement {
       <Fact
         icon={item.visibility === 'private' ? 'lock-outline' : 'eye-outline'}
         name={words.visibility}
-        value={item.visibility === 'assignees' ? readers : rule}
+        value={item.visibility === 'assignees' && readers.length > 1 ? namesOf(readers) : rule}
       />
       {reminders.length > 0 && (
         <Fact icon="bell-outline" name={words.reminders} value={reminders.join(' · ')} />

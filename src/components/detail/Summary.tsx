@@ -13,10 +13,9 @@ import { describeCompletionTime } from '../../lib/format/activity';
 import { describeRepeat, describeTiming } from '../../lib/format/dates';
 import { nameOf, namesOf } from '../../lib/format/people';
 import type { Job } from '../../lib/views/job';
-import { space } from '../../theme';
+import { MAX_FONT_SCALE, space } from '../../theme';
 import { Caption, Card, Chip, Column, RoundCheck, Row, Text } from '../../ui';
 import { MemberAvatar } from '../members/MemberAvatar';
-import { MAX_FONT_SCALE } from '../notes/fontScale';
 import { PendingIcon } from '../sync/PendingIcon';
 import { DateSteps } from './DateSteps';
 
@@ -109,7 +108,7 @@ export function DoneBy(props: { occurrence: Occurrence; testID?: string }): Reac
 const styles = StyleSheet.create({
   main: { paddingLeft: 7, paddingRight: space.lg, paddingVertical: space.md },
   flow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  content: { flex: 1 },
+  content: { flex: 1, rowGap: space.xs },
   words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   people: { flexShrink: 1 },
   title: { fontSize: 20, lineHeight: 26 },

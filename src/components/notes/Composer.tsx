@@ -9,12 +9,11 @@ import { t } from '../../i18n';
 import { nameOf, namesOf } from '../../lib/format/people';
 import { suggestMentions } from '../../lib/text/mentions';
 import type { Job } from '../../lib/views/job';
-import { space } from '../../theme';
+import { MAX_FONT_SCALE, space } from '../../theme';
 import { Caption, Chip, ChipRow, Column, IconButton, PillInput, Row, Text } from '../../ui';
 import { useAnnouncement } from '../../ui/useAnnouncement';
 import { MemberAvatar } from '../members/MemberAvatar';
 import { PickedPhotos } from '../photos/PickedPhotos';
-import { MAX_FONT_SCALE } from './fontScale';
 
 interface ComposerProps {
   job: Job;
@@ -40,6 +39,8 @@ export function Composer({ job, inputRef, onSending }: ComposerProps): ReactElem
   // Controlled only from the insertion of a mention until the next input event.
   const [selection, setSelection] = useState<{ start: number; end: number }>();
   const suggestions = suggestMentions(text, cursor, audience);
+  const emptyAudienceText =
+    job.item.visibility === 'private' ? words.nobodyElse : words.nobodyElseYet;
   useAnnouncement(problem);
 
   function submit(): void {
@@ -80,7 +81,7 @@ export function Composer({ job, inputRef, onSending }: ComposerProps): ReactElem
       )}
       <Row justify="space-between">
         <Caption icon="eye-outline" maxFontSizeMultiplier={MAX_FONT_SCALE} testID="note-audience">
-          {audience.length > 0 ? words.audience(namesOf(audience)) : words.nobodyElse}
+          {audience.length > 0 ? words.audience(namesOf(audience)) : emptyAudienceText}
         </Caption>
         {left >= 0 && left <= COUNT_DOWN_FROM && (
           <Text variant="meta" weight="medium" testID="note-counter" style={styles.counter}>

@@ -5,7 +5,7 @@ import { useFind, useMe, useTrySend } from '../../hooks';
 import { usePeople } from '../../hooks/useThread';
 import { t } from '../../i18n';
 import { namesOf } from '../../lib/format/people';
-import { makeStyles } from '../../theme';
+import { makeStyles, MAX_FONT_SCALE } from '../../theme';
 import { Badge, Row, Text, Touchable } from '../../ui';
 
 interface Tally {
@@ -93,7 +93,9 @@ function Choice({ tally, onPicked }: { tally: Tally; onPicked: () => void }): Re
         onPicked();
       }}
     >
-      <Text variant="title">{tally.emoji}</Text>
+      <Text variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {tally.emoji}
+      </Text>
     </Touchable>
   );
 }

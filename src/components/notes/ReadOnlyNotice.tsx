@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useDraft } from '../../hooks';
 import { draftKeys } from '../../hooks/useNoteEditing';
 import { t } from '../../i18n';
+import { MAX_FONT_SCALE } from '../../theme';
 import { Button, Caption } from '../../ui';
 import { copyText } from './copyText';
-import { MAX_FONT_SCALE } from './fontScale';
 
 /** Replaces the composer for a viewer. A draft from before they were unassigned can be copied. */
 export function ReadOnlyNotice({ item }: { item: Item }): ReactElement {

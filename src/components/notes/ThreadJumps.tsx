@@ -11,9 +11,10 @@ import { t } from '../../i18n';
 import type { Viewport } from '../../lib/views/stretch';
 import type { Entry } from '../../lib/views/thread';
 import { findUnreadRows, getJumpTargets } from '../../lib/views/threadJumps';
-import { makeStyles } from '../../theme';
+import { makeStyles, MAX_FONT_SCALE, size } from '../../theme';
 import { Icon, Row, Text, Touchable, type IconName } from '../../ui';
-import { MAX_FONT_SCALE } from './fontScale';
+
+export const JUMP_BAR_HEIGHT = size.target;
 
 interface ThreadJumpsProps {
   entries: readonly Entry[];

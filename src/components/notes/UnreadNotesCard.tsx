@@ -66,7 +66,7 @@ function ThreadRow({ item, lead, count }: UnreadThread): ReactElement {
       <Row align="flex-start">
         <MemberAvatar userId={lead.authorId} />
         <Column fill gap="none">
-          <Text variant="meta" numberOfLines={2}>
+          <Text variant="meta" numberOfLines={4}>
             <Text variant="row">{author}</Text> {where}
           </Text>
           <Text numberOfLines={2} tone={lead.logKind === 'incident' ? 'alert' : 'text'}>
