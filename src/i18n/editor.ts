@@ -159,10 +159,10 @@ export const editor = {
   },
 
   reuse: {
-    title: 'This event has already been used',
+    title: 'Is this happening again?',
     copy: 'Save as a new event',
     copyHint:
-      'The new date gets a copy of the briefing, with nothing ticked. The notes, photos and log stay here.',
+      'The new date gets a copy of the briefing, with nothing ticked and “Where you’ll be” left blank. The notes, photos and log stay here.',
     move: 'Only correct the date',
     moveHint: 'Whatever was ticked, medicine too, will show as already done on the new date.',
   },

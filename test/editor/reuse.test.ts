@@ -17,7 +17,7 @@ function createBriefedEvent() {
     when: { day: '2027-01-04', time: '18:00', endTime: '22:00' },
     care: { routinesNote: 'Bed at 8' },
   });
-  home.maya.does('caregiverInfo', 'update', { itemId, steps: [DOSE] });
+  home.maya.does('caregiverInfo', 'update', { itemId, steps: [DOSE], whereabouts: 'Luigi’s' });
   return { ...home, itemId };
 }
 
@@ -69,6 +69,11 @@ test('the copy has the routine steps and the edited text', () => {
     steps: [DOSE],
     routinesNote: 'Bed at 9',
   });
+});
+
+test('the copy omits the previous whereabouts', () => {
+  const { rows, copyId } = copyUsedEvent();
+  expect(rows.get('caregiverInfo', copyId).whereabouts).toBe('');
 });
 
 test('the ticked dose stays on the original event', () => {

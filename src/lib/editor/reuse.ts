@@ -37,7 +37,12 @@ export function isReusingEvent(
 export function buildEventCopyChanges(rows: RowReader, { job, to, zone, newId }: Edit): Change[] {
   const info = briefingOf(rows, job.item);
   // The texts go in the same op as the rest: a second op would send a "briefing changed" alert.
-  const payload = { itemId: newId, ...(info && copyOf(rows, { info })), ...to.care };
+  const payload = {
+    itemId: newId,
+    ...(info && copyOf(rows, { info })),
+    ...to.care,
+    whereabouts: '',
+  };
   return [
     ...creationChanges(newId, { ...to, care: BLANK_FORM.care }, zone),
     { table: 'caregiverInfo', op: 'update', payload },
