@@ -107,8 +107,6 @@ export function SheetPanel({
 }
 
 interface SheetProps extends PanelProps {
-  /** Leave it out to show the sheet for as long as it is rendered. */
-  visible?: boolean;
   /** Asks before closing. */
   dirty?: boolean;
 }
@@ -119,7 +117,7 @@ function ScreenRemovalGuard(): null {
   return null;
 }
 
-function OpenSheet({ dirty, onClose, ...panel }: Omit<SheetProps, 'visible'>): ReactElement {
+export function Sheet({ dirty, onClose, ...panel }: SheetProps): ReactElement {
   const id = useId();
   useEffect(() => liftToastsTo(id), [id]);
   const underSheet = useToasts(({ sheets }) => sheets.slice(0, -1).includes(id));
@@ -134,10 +132,6 @@ function OpenSheet({ dirty, onClose, ...panel }: Omit<SheetProps, 'visible'>): R
       {!!dirty && <ScreenRemovalGuard />}
     </Overlay>
   );
-}
-
-export function Sheet({ visible = true, ...sheet }: SheetProps): ReactElement | null {
-  return visible ? <OpenSheet {...sheet} /> : null;
 }
 
 const useStyles = makeStyles(({ colours, radius }) => ({
