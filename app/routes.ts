@@ -3,6 +3,8 @@ import type { ContactCard, Day, Kind, TextVersion } from '@porchnote/core/model'
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { JobLink } from '../src/lib/views/job';
+
 export type TabParams = Record<'Today' | 'Calendar' | 'Lists' | 'Settings', undefined>;
 
 export type StackParams = {
@@ -18,21 +20,19 @@ export type StackParams = {
   /** Presets for the items made from templates. Bulk adding ignores `date`. */
   Templates: { folderId?: string; date?: Day } | undefined;
   /** `write` puts the cursor in the composer. */
-  Item: { itemId: string; day?: Day; noteId?: string; write?: boolean };
+  Item: JobLink & { noteId?: string; write?: boolean };
   ItemEditor:
-    | {
-        itemId?: string;
-        day?: Day;
+    | (Partial<JobLink> & {
         templateId?: string;
         categoryId?: string;
         folderId?: string;
         kind?: Kind;
         date?: Day;
-      }
+      })
     | undefined;
   Versions: { itemId: string; field: TextVersion['field'] };
-  Briefing: { itemId: string; day?: Day };
-  BriefingEditor: { itemId: string; day?: Day };
+  Briefing: JobLink;
+  BriefingEditor: JobLink;
   Care: undefined;
   PersonEditor: { personId?: string } | undefined;
   ContactEditor: { contactId?: string; kind?: ContactCard['kind'] } | undefined;

@@ -40,13 +40,14 @@ function newForm(
 export function useOpened({
   itemId = '',
   day,
+  occurrenceId,
   ...presets
 }: Partial<JobLink> & Presets): Opened | null {
   const { rows } = useReplica();
   const { zone } = useHere();
   const { firstSyncDone } = useSyncStatus();
   const mayEdit = isManager(useMe());
-  const job = useJob({ itemId, day });
+  const job = useJob({ itemId, day, occurrenceId });
   const [opened, setOpened] = useState<Opened | null>(null);
   if (!opened && mayEdit && (!itemId || (job && firstSyncDone))) {
     setOpened({ job, form: job ? formOf(rows, job, zone) : newForm(rows, presets) });

@@ -23,13 +23,16 @@ export interface Job {
 export interface JobLink {
   itemId: string;
   day?: Day;
+  /** Identifies a repeating item's occurrence that has no `day`: a former one-off. */
+  occurrenceId?: string;
 }
 
 /** Until this long after midnight, yesterday evening's event is still the current one. */
 const SMALL_HOURS_MS = 4 * HOUR_MS;
 
 export function linkTo({ item, occurrence }: Job): JobLink {
-  return occurrence.day ? { itemId: item.id, day: occurrence.day } : { itemId: item.id };
+  if (occurrence.day) return { itemId: item.id, day: occurrence.day };
+  return item.recurrence ? { itemId: item.id, occurrenceId: occurrence.id } : { itemId: item.id };
 }
 
 /** How an op names the job that it is about. */
@@ -84,11 +87,12 @@ export function findJob(rows: RowReader, link: JobLink, zone: string, now: Insta
       return { item, occurrence: occurrenceOn(item, day, zone) };
     }
   }
-  // A series whose repeat was switched off ends in a one-off, which has no day to be named by.
-  const last =
+  // Switching a repeat on or off can leave a series with a one-off occurrence, whose `day` is null.
+  const oneOff =
     !day &&
-    !named.recurrence &&
-    rows.find('occurrences', 'itemId', named.id).find((occurrence) => !occurrence.day);
-  if (last && last.status !== 'skipped') return { item: named, occurrence: last };
+    rows
+      .find('occurrences', 'itemId', named.id)
+      .find((stored) => (named.recurrence ? stored.id === link.occurrenceId : !stored.day));
+  if (oneOff && oneOff.status !== 'skipped') return { item: named, occurrence: oneOff };
   return currentJob(rows, named, zone, now);
 }
