@@ -1,5 +1,5 @@
 // Links a covered occurrence to the item that replaced it, so that progress recorded offline on the
-// original date still reaches that item. The link is the new item's "assigned to" activity, whose
+// original date still reaches that item. The link is the new item's first activity, whose
 // id derives from the occurrence's id. Neither item's readers learn the other item's id.
 import { canWorkOn, maySpread } from '../access';
 import { derivedId, occurrenceId } from '../ids';
@@ -17,7 +17,7 @@ function getLinkId(coveredOccurrenceId: string): string {
 
 export function linkCover(tx: Transaction, { coveredOccurrence, coveringItem }: Cover): void {
   const { id: itemId, assigneeIds } = coveringItem;
-  if (!tx.context.isServer || assigneeIds.length === 0) return;
+  if (!tx.context.isServer) return;
   tx.derive('activities', {
     id: getLinkId(coveredOccurrence.id),
     householdId: tx.householdId,
@@ -27,7 +27,7 @@ export function linkCover(tx: Transaction, { coveredOccurrence, coveringItem }: 
     actorId: tx.actor.userId,
     kind: 'edited',
     moved: null,
-    reassigned: { from: [], to: assigneeIds },
+    reassigned: assigneeIds.length > 0 ? { from: [], to: assigneeIds } : null,
     described: false,
     createdAt: tx.at,
   });

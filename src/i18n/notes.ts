@@ -94,5 +94,6 @@ export const notes = {
     unassigned: (names: string): string => `took ${names} off this`,
     reassigned: (from: string, to: string): string => `handed this from ${from} to ${to}`,
     described: 'changed the description',
+    detached: 'made this date an item of its own',
   },
 };

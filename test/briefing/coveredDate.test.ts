@@ -61,3 +61,19 @@ test('a late tick reveals neither item’s id to the other helper', async () => 
   expect(JSON.stringify(await helper.sync())).not.toContain(coverId);
   expect(JSON.stringify(await substitute.sync())).not.toContain(target.itemId);
 });
+
+test('a late completion reaches a covering item that has no assignee', async () => {
+  const { owner, copilot } = await createFamily(server);
+  const dueAt = server.clock.now();
+  const day = dueAt.slice(0, 10);
+  const itemId = await owner.insert('items', { title: 'Dishes', dueAt, recurrence: 'FREQ=DAILY' });
+  const occurrence = (await copilot.sync()).changes.occurrences.find((row) => row.day === day);
+  const coverId = randomUUID();
+  await owner.write('items', 'cover', { id: itemId, newId: coverId, day, assigneeIds: [] });
+
+  await copilot.write('occurrences', 'update', { id: occurrence.id, status: 'done' });
+
+  expect((await owner.sync()).changes.occurrences).toContainEqual(
+    expect.objectContaining({ itemId: coverId, status: 'done', completedBy: copilot.id }),
+  );
+});

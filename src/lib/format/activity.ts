@@ -41,6 +41,8 @@ export function describeActivity(
     else deeds.push(come ? words.assigned(come) : words.unassigned(gone));
   }
   if (described) deeds.push(words.described);
+  // Only the activity written by `linkCover` can have no changed field.
+  if (deeds.length === 0) deeds.push(words.detached);
   const line = words.line(names([actorId]), t.schedule.list(deeds));
   // The day break already shows the day of `createdAt`. An edit always names its `day`, which
   // distinguishes it from an edit of the series.
