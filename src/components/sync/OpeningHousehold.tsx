@@ -1,8 +1,10 @@
 // Stands in for a screen until its household is on the device.
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
-import { showFailure, useOnline, useReplica, useSession, useUser } from '../../hooks';
+import { showFailure, useReplica, useSession, useUser } from '../../hooks';
+import { useAccountExits } from '../../hooks/useAccountExits';
 import { t } from '../../i18n';
 import { EmptyState, Loading, Screen } from '../../ui';
 
@@ -13,6 +15,8 @@ export function OpeningHousehold(): ReactElement {
   const session = useSession();
   const { id } = useReplica();
   const { households } = useUser();
+  const reachability = useStore(session.reachability.store);
+  const accountExits = useAccountExits();
   const name = households.find((household) => household.id === id)?.name ?? '';
   const retry = {
     label: t.common.retry,
@@ -29,16 +33,21 @@ export function OpeningHousehold(): ReactElement {
         session.switchHousehold(other.id);
       },
     }));
+  const signOut = {
+    label: t.settings.signOut.label,
+    testID: 'opening-sign-out',
+    onPress: accountExits.signOut,
+  };
   return (
     <Screen testID="opening">
-      {useOnline() ? (
+      {reachability === 'online' ? (
         <Loading text={words.loading(name)} />
       ) : (
         <EmptyState
           icon="cloud-off-outline"
           title={words.title(name)}
-          text={words.text}
-          actions={[retry, ...others]}
+          text={reachability === 'serverDown' ? t.sync.errors.server : words.text}
+          actions={[retry, ...others, signOut]}
         />
       )}
     </Screen>
