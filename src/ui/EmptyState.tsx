@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { t } from '../i18n';
@@ -50,11 +50,19 @@ export function EmptyState({
   );
 }
 
+/** A load that ends sooner, such as a read of the cache, would only flash the spinner. */
+const SPINNER_DELAY_MS = 300;
+
 export function Loading({ text }: { text?: string }): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <View testID="loading" style={styles.middle}>
+    <View testID="loading" style={[styles.middle, !isVisible && styles.transparent]}>
       <ActivityIndicator
         size="large"
         color={colours.primary}
@@ -78,6 +86,7 @@ const useStyles = makeStyles(({ colours, radius, space }) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.xxl,
   },
+  transparent: { opacity: 0 },
   glow: {
     padding: space.lg,
     marginBottom: space.sm,

@@ -133,5 +133,5 @@ const useStyles = makeStyles(({ colours, radius, shadow, space }) => ({
   },
   text: { flexGrow: 1, margin: space.md },
   // The text wraps beside the action, unless a wide action leaves it less than this width.
-  textBesideAction: { flexBasis: 130 },
+  textBesideAction: { flexBasis: 112 },
 }));
