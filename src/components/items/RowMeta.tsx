@@ -19,15 +19,18 @@ export function RowMeta({
       <Text variant="meta" tone={isOverdue ? 'alert' : 'secondary'}>
         {second ? `${lead} •` : lead}
       </Text>
-      {!!second && (
-        <Text variant="meta" numberOfLines={status ? undefined : 1} style={!status && styles.rest}>
+      {!!status && (
+        <View style={styles.status}>
+          <Text variant="meta" style={styles.statusText}>
+            {status}
+          </Text>
+          {!!repeats && <Icon name="repeat" size={14} tone="secondary" />}
+        </View>
+      )}
+      {!status && !!second && (
+        <Text variant="meta" numberOfLines={1} style={styles.rest}>
           {second}
         </Text>
-      )}
-      {!!status && !!repeats && (
-        <View style={styles.ifRoom}>
-          <Icon name="repeat" size={14} tone="secondary" />
-        </View>
       )}
     </View>
   );
@@ -36,6 +39,6 @@ export function RowMeta({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
   rest: { flexGrow: 1, flexBasis: 48 },
-  // It may reach into the gap beside the words, and so never takes a line of its own.
-  ifRoom: { marginRight: -18 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  statusText: { flexShrink: 1 },
 });
