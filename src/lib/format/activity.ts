@@ -25,6 +25,23 @@ function describeMove(from: Timing, to: Timing, here: Here): string {
   return say(formatTime(from.start, zone), formatTime(to.start, zone));
 }
 
+function describeReassignment(
+  { from, to }: NonNullable<Activity['reassigned']>,
+  actorId: string,
+  formatNames: (userIds: string[]) => string,
+): string {
+  const removedIds = from.filter((id) => !to.includes(id));
+  const addedIds = to.filter((id) => !from.includes(id));
+  const [removedNames, addedNames] = [formatNames(removedIds), formatNames(addedIds)];
+  const isActorOnly = (ids: string[]): boolean => ids.length === 1 && ids[0] === actorId;
+  if (isActorOnly(removedIds))
+    return addedNames ? words.reassignedFromSelf(addedNames) : words.selfUnassigned;
+  if (isActorOnly(addedIds))
+    return removedNames ? words.reassignedToSelf(removedNames) : words.selfAssigned;
+  if (removedNames && addedNames) return words.reassigned(removedNames, addedNames);
+  return addedNames ? words.assigned(addedNames) : words.unassigned(removedNames);
+}
+
 export function describeActivity(
   { actorId, kind, day, moved, reassigned, described, createdAt }: Activity,
   members: readonly Membership[],
@@ -34,12 +51,7 @@ export function describeActivity(
     namesOf(userIds.map((id) => members.find(({ userId }) => userId === id)));
   const deeds = kind === 'edited' ? [] : [words[kind]];
   if (moved) deeds.push(describeMove(moved.from, moved.to, here));
-  if (reassigned) {
-    const gone = names(reassigned.from.filter((id) => !reassigned.to.includes(id)));
-    const come = names(reassigned.to.filter((id) => !reassigned.from.includes(id)));
-    if (gone && come) deeds.push(words.reassigned(gone, come));
-    else deeds.push(come ? words.assigned(come) : words.unassigned(gone));
-  }
+  if (reassigned) deeds.push(describeReassignment(reassigned, actorId, names));
   if (described) deeds.push(words.described);
   // Only the activity written by `linkCover` can have no changed field.
   if (deeds.length === 0) deeds.push(words.detached);
